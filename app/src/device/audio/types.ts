@@ -34,7 +34,7 @@ export interface Speaker {
 export type SessionUse =
   /** Earpiece or headset, with the proximity sensor on. */
   | 'call'
-  /** The phone's ringtone and vibration. */
+  /** The phone's ringtone and vibration. Speaker queues wait until it stops. */
   | 'ringing'
   /** Microphone and loudspeaker: walkie-talkie, or recording a voice note. */
   | 'talk'
@@ -43,9 +43,8 @@ export type SessionUse =
   /** Waiting for a transmission. Keeps an iPhone awake and leaves other apps' sound alone. */
   | 'listening';
 
-export type SessionEvent =
-  /** A cellular call or another app took the audio. The system may never report its end. */
-  'interrupted' | 'interruptionEnded' | 'headsetUnplugged';
+/** An interruption is a cellular call, or another app taking the audio. Nothing plays meanwhile. */
+export type SessionEvent = 'interrupted' | 'interruptionEnded' | 'headsetUnplugged';
 
 export interface AudioSession {
   /** Holds the session until the returned function is called. The most urgent claim decides. */
