@@ -24,12 +24,17 @@ export function createSession(context: AudioContext): NativeSession {
   let isInterrupted = false;
 
   function change(step: () => Promise<void> | void): void {
-    // iOS refuses the session during a cellular call. The next change asks again.
     changes.runExclusive(step).catch(error => console.error('The audio session failed', error));
   }
 
   async function resume(): Promise<void> {
-    await activate(context, use);
+    try {
+      await activate(context, use);
+    } catch (error) {
+      // iOS refuses the session during a cellular call that began before we asked for it.
+      await interrupt();
+      throw error;
+    }
     if (isInterrupted) {
       isInterrupted = false;
       events.emit('event', 'interruptionEnded');
@@ -46,8 +51,7 @@ export function createSession(context: AudioContext): NativeSession {
     const previous = use;
     use = next;
     await context.suspend();
-    await handOver(previous, next);
-    await resume();
+    await handOver(previous, next).finally(resume);
   }
 
   watchSystem({

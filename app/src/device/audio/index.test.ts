@@ -1,0 +1,121 @@
+import {AudioManager} from 'react-native-audio-api';
+import InCallManager from 'react-native-incall-manager';
+
+import {createAudioDevice} from '.';
+
+// The libraries are mocked: these tests show the order of our calls, not what a phone makes of them.
+let mockCalls: string[] = [];
+const mockStartRecorder = jest.fn();
+const mockSystemListeners = new Map<string, (event: object) => void>();
+
+jest.mock('react-native-audio-api', () => ({
+  AudioContext: class {
+    suspend = jest.fn();
+    resume = jest.fn();
+  },
+  AudioRecorder: class {
+    onError = jest.fn();
+    clearOnError = jest.fn();
+    onAudioReady = () => ({status: 'success'});
+    clearOnAudioReady = jest.fn();
+    start = mockStartRecorder;
+    stop = async () => mockCalls.push('stop recorder');
+  },
+  AudioManager: {
+    addSystemEventListener: (name: string, listener: () => void) =>
+      mockSystemListeners.set(name, listener),
+    observeAudioInterruptions: jest.fn(),
+    setAudioSessionOptions: () => mockCalls.push('set options'),
+    setAudioSessionActivity: jest.fn(),
+  },
+}));
+
+jest.mock('react-native-incall-manager', () => ({
+  start: () => mockCalls.push('start call'),
+  startRingtone: () => mockCalls.push('start ringtone'),
+  stopRingtone: () => mockCalls.push('stop ringtone'),
+  getIsWiredHeadsetPluggedIn: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
+
+const listener = {onSamples: jest.fn(), onError: jest.fn()};
+const settle = () => new Promise(resolve => setImmediate(resolve));
+
+beforeEach(() => {
+  mockCalls = [];
+  mockStartRecorder.mockImplementation(async () => {
+    mockCalls.push('start recorder');
+    return {status: 'success'};
+  });
+});
+
+it('answers a call by stopping the ringtone, setting the session and only then recording', async () => {
+  const {session, microphone} = createAudioDevice();
+  session.claim('ringing');
+
+  session.claim('call');
+  await microphone.open(listener);
+
+  expect(mockCalls).toEqual([
+    'start ringtone',
+    'stop ringtone',
+    'start call',
+    'set options',
+    'start recorder',
+  ]);
+});
+
+it('starts a second recorder only after the first has stopped', async () => {
+  const {microphone} = createAudioDevice();
+  const first = await microphone.open(listener);
+  const second = microphone.open(listener);
+  await settle();
+
+  await first.close();
+  await second;
+
+  expect(mockCalls).toEqual(['start recorder', 'stop recorder', 'start recorder']);
+});
+
+it('opens the microphone again after it failed to start', async () => {
+  const {microphone} = createAudioDevice();
+  mockStartRecorder.mockResolvedValueOnce({status: 'error', message: 'No input'});
+
+  await expect(microphone.open(listener)).rejects.toThrow('No input');
+  await expect(microphone.open(listener)).resolves.toHaveProperty('close');
+});
+
+it('leaves the loudspeaker for the default route, which may be a headset', async () => {
+  const {session} = createAudioDevice();
+  session.claim('call');
+
+  session.setLoudspeaker(false);
+  await settle();
+
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(null);
+});
+
+it('ends an interruption that the system never ended once the session is ours again', async () => {
+  const {session} = createAudioDevice();
+  const events: string[] = [];
+  session.subscribe(event => events.push(event));
+  mockSystemListeners.get('interruption')?.({type: 'began'});
+
+  session.claim('playback');
+  await settle();
+
+  expect(events).toEqual(['interrupted', 'interruptionEnded']);
+});
+
+it('reports a refused session as an interruption', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.mocked(AudioManager.setAudioSessionActivity).mockRejectedValueOnce(new Error('Refused'));
+  const {session} = createAudioDevice();
+  const events: string[] = [];
+  session.subscribe(event => events.push(event));
+
+  session.claim('playback');
+  await settle();
+
+  expect(events).toEqual(['interrupted']);
+});
