@@ -1,0 +1,27 @@
+import {createHash} from 'node:crypto';
+
+import type {Settings} from '@earshot/server/src/settings/settings';
+
+const PLENTY = 1_000_000_000;
+
+/** The dev server sends no SMS and is used under load, so nothing is rationed. */
+export function devSettings(
+  places: Pick<Settings, 'databaseUrl' | 'publicUrl' | 'dashboardDir'>,
+): Settings {
+  return {
+    ...places,
+    masterKey: createHash('sha256').update('Earshot development key').digest(),
+    trustedProxies: [],
+    privateSourceAddresses: [new URL(places.publicUrl).hostname],
+    smsPolicy: {
+      allowedCountries: null,
+      perNumberPerDay: PLENTY,
+      perFreeCompanyPerDay: PLENTY,
+      perPaidCompanyPerDay: PLENTY,
+      perServerPerDay: PLENTY,
+      signUpsPerAddressPerDay: PLENTY,
+      refusalsPerAddressPerHour: PLENTY,
+    },
+    rates: {requestsPerMinute: PLENTY, messagesPerMinute: PLENTY, framesPerTenSeconds: PLENTY},
+  };
+}

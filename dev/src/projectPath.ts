@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export function projectPath(...segments: string[]): string {
+  return path.join(import.meta.dirname, '../..', ...segments);
+}

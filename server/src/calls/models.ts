@@ -1,0 +1,7 @@
+import type {Sequelize} from 'sequelize';
+
+export type CallModels = object;
+
+export function defineCallModels(_sequelize: Sequelize): CallModels {
+  return {};
+}

@@ -1,0 +1,49 @@
+import type {RequestListener} from 'node:http';
+
+import {openDatabase} from './db/openDatabase';
+import {Keyring} from './encryption/keyring';
+import {createFeatures} from './features';
+import {createApp} from './http/createApp';
+import type {Gateways, Services} from './services';
+import type {Settings} from './settings/settings';
+import {Hub} from './socket/hub';
+import {type UpgradeListener, createSocketServer} from './socket/socketServer';
+import {Sweeper} from './sweeper';
+import {Tasks} from './tasks';
+
+/** One node. Its entry point owns the listening port, and passes requests and upgrades in. */
+export interface EarshotServer {
+  services: Services;
+  onRequest: RequestListener;
+  onUpgrade: UpgradeListener;
+  /** Settles every deadline that has passed, without waiting for its timer. */
+  sweep(): Promise<void>;
+  /** Sends phones to another node, finishes the work in hand and lets go of the database. */
+  close(): Promise<void>;
+}
+
+export async function createServer(settings: Settings, gateways: Gateways): Promise<EarshotServer> {
+  const db = await openDatabase(settings.databaseUrl);
+  const tasks = new Tasks(gateways.log);
+  const hub = new Hub(gateways.bus);
+  const keys = new Keyring(db, settings.masterKey);
+  const services: Services = {...gateways, db, hub, keys, settings, tasks};
+
+  const features = createFeatures(services);
+  const sockets = createSocketServer(services, features);
+  const sweeps = features.flatMap(feature => feature.sweeps ?? []);
+  const sweeper = new Sweeper(sweeps, tasks);
+
+  return {
+    services,
+    onRequest: createApp(services, features),
+    onUpgrade: sockets.onUpgrade,
+    sweep: () => sweeper.runAll(),
+    async close() {
+      sweeper.stop();
+      await sockets.close();
+      await tasks.finished();
+      await db.sequelize.close();
+    },
+  };
+}

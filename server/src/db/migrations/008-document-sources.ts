@@ -1,0 +1,1 @@
+export const documentSources = `SELECT 1`;

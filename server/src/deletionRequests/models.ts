@@ -1,0 +1,7 @@
+import type {Sequelize} from 'sequelize';
+
+export type DeletionRequestModels = object;
+
+export function defineDeletionRequestModels(_sequelize: Sequelize): DeletionRequestModels {
+  return {};
+}

@@ -1,0 +1,48 @@
+import {
+  type CreationOptional,
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
+
+import type {EmployeeStatus, Role} from '@earshot/protocol';
+
+export interface EmployeeRow extends Model<
+  InferAttributes<EmployeeRow>,
+  InferCreationAttributes<EmployeeRow>
+> {
+  id: CreationOptional<string>;
+  companyId: string;
+  phoneE164: string;
+  fullName: string;
+  jobTitle: string | null;
+  team: string | null;
+  photoKey: string | null;
+  role: CreationOptional<Role>;
+  status: CreationOptional<EmployeeStatus>;
+  lastSeenAt: Date | null;
+}
+
+export interface EmployeeModels {
+  Employee: ModelStatic<EmployeeRow>;
+}
+
+export function defineEmployeeModels(sequelize: Sequelize): EmployeeModels {
+  return {
+    Employee: sequelize.define<EmployeeRow>('employee', {
+      id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+      companyId: DataTypes.UUID,
+      phoneE164: DataTypes.TEXT,
+      fullName: DataTypes.TEXT,
+      jobTitle: DataTypes.TEXT,
+      team: DataTypes.TEXT,
+      photoKey: DataTypes.TEXT,
+      role: {type: DataTypes.TEXT, defaultValue: 'employee'},
+      status: {type: DataTypes.TEXT, defaultValue: 'invited'},
+      lastSeenAt: DataTypes.DATE,
+    }),
+  };
+}

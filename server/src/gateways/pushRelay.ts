@@ -1,0 +1,3 @@
+export interface PushRelay {
+  post(push: object): Promise<void>;
+}

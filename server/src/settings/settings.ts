@@ -1,0 +1,32 @@
+import type {SmsPolicy} from '../sms/policy';
+
+export interface Settings {
+  databaseUrl: string;
+  /** Where phones and browsers reach this server: an origin, with no trailing slash. */
+  publicUrl: string;
+  /** 32 bytes that wrap each company's key. */
+  masterKey: Buffer;
+  /** Addresses or subnets of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+  /** The folder of the built dashboard. */
+  dashboardDir: string;
+  /** Private addresses or subnets that document sources may be on. */
+  privateSourceAddresses: string[];
+  smsPolicy: SmsPolicy;
+  rates: Rates;
+}
+
+export interface Rates {
+  /** HTTP requests of one employee. */
+  requestsPerMinute: number;
+  /** Messages of one employee. */
+  messagesPerMinute: number;
+  /** Events and audio frames on one socket, with room for the burst that follows a stall. */
+  framesPerTenSeconds: number;
+}
+
+export const DEFAULT_RATES: Rates = {
+  requestsPerMinute: 1200,
+  messagesPerMinute: 600,
+  framesPerTenSeconds: 3000,
+};
