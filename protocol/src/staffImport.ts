@@ -3,7 +3,9 @@ import {z} from 'zod';
 import {nameField, optionalLineField} from './fields';
 import {countryField, phoneE164Field} from './phoneNumber';
 
-export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_MB = 10;
+export const MAX_IMPORT_BYTES = MAX_IMPORT_MB * 1024 * 1024;
+export const IMPORT_TOO_LARGE = `A staff list is limited to ${MAX_IMPORT_MB} MB. Remove the sheets, columns and pictures that are not needed.`;
 export const MAX_IMPORT_ROWS = 10_000;
 /** A preview is confirmed this many rows at a time, which is what lets the dashboard show progress. */
 export const IMPORT_BATCH_ROWS = 500;

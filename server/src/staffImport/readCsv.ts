@@ -10,13 +10,14 @@ import {
   MAX_COLUMNS,
   type Sheet,
   type SheetRow,
-  isFilled,
+  saysSomething,
   tooManyRows,
   unreadableFile,
 } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SLICE_BYTES = 32 * 1024;
+const SAMPLE_CHARACTERS = 32 * 1024;
+const SLICE_BYTES = 2 * 1024;
 /** Leaves room for a title, and for a row of bare separators after each person. */
 const MAX_RECORDS = 3 * MAX_IMPORT_ROWS;
 /** A spreadsheet may write a million empty rows under the last person. */
@@ -34,7 +35,7 @@ function decode(bytes: Uint8Array): string {
 
 /** The right separator is the one that leaves headings and numbers in cells of their own. */
 function chooseSeparator(text: string): string | undefined {
-  const lines = text.slice(0, SLICE_BYTES).split(/[\r\n]+/, HEADER_SEARCH_ROWS);
+  const lines = text.slice(0, SAMPLE_CHARACTERS).split(/[\r\n]+/, HEADER_SEARCH_ROWS);
   const scores = SEPARATORS.map(
     separator =>
       lines
@@ -68,7 +69,7 @@ export async function readCsv(bytes: Uint8Array): Promise<Sheet> {
       if (info.records > MAX_RECORDS) {
         throw tooManyRows();
       }
-      if (record.some(isFilled)) {
+      if (saysSomething(record)) {
         rows.push({number: info.records + info.empty_lines, cells: record});
       }
     }

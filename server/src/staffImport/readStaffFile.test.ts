@@ -35,6 +35,7 @@ describe('a CSV file', () => {
     ['accents stored apart from their letters', `${HEADER}\n${ROW}`.normalize('NFD')],
     ['a title above the header', `Staff list\nPhone:,0161 496 0123\n\n${HEADER}\n${ROW}`],
     ['empty rows', `${HEADER}\n\n,,,\n  \n${ROW}\n${',,,\n'.repeat(50_000)}`],
+    ['ruled lines', `${HEADER}\n----,----\n${ROW}\n====`],
     ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
     [
       'other headings in another order',

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 
 import {MAX_IMPORT_BYTES, SECOND_MS} from '@earshot/protocol';
 
-import {MAX_COLUMNS, type Sheet, isFilled, unreadableFile} from './sheet';
+import {MAX_COLUMNS, type Sheet, saysSomething, unreadableFile} from './sheet';
 
 const CONVERTER = fileURLToPath(new URL('./workbookToJson.js', import.meta.url));
 const CONVERTER_HEAP_MB = 192;
@@ -68,7 +68,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     name: sheet,
     rows: data.flatMap((row, index) => {
       const cells = row.slice(0, MAX_COLUMNS).map(cellText);
-      return cells.some(isFilled) ? [{number: index + 1, cells}] : [];
+      return saysSomething(cells) ? [{number: index + 1, cells}] : [];
     }),
   }));
 }

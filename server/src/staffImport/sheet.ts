@@ -23,15 +23,16 @@ export function isFilled(cell: string): boolean {
   return cell.trim() !== '';
 }
 
+/** False for an empty row, and for a ruled line such as `-----`. */
+export function saysSomething(cells: string[]): boolean {
+  return cells.some(cell => /[\p{L}\p{N}]/u.test(cell));
+}
+
 export function unreadableFile(message: string): Refusal {
   return new Refusal(400, 'unreadable_file', message);
 }
 
 export function tooManyRows(): Refusal {
   const limit = MAX_IMPORT_ROWS.toLocaleString('en');
-  return new Refusal(
-    413,
-    'too_many_rows',
-    `A file can hold ${limit} rows. Split this one into parts.`,
-  );
+  return unreadableFile(`A file can hold ${limit} rows. Split this one into parts.`);
 }
