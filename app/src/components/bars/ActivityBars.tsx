@@ -1,0 +1,17 @@
+import {useIsFocused} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+
+import {CallBar} from './CallBar';
+import {LiveChannelBar} from './LiveChannelBar';
+
+/** A minimised call and a live channel, on whichever screen is in front. */
+export function ActivityBars(): ReactNode {
+  return (
+    useIsFocused() && (
+      <>
+        <CallBar />
+        <LiveChannelBar />
+      </>
+    )
+  );
+}

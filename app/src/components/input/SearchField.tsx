@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, TextInput, View} from 'react-native';
+
+import {RADII, SIZES} from '../../theme/sizes';
+import {FONTS} from '../../theme/typography';
+import {useColors} from '../../theme/useColors';
+import {IconButton} from '../buttons/IconButton';
+import {Icon} from '../icons/Icon';
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChange(value: string): void;
+}
+
+export function SearchField({placeholder, value, onChange}: SearchFieldProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.box, {backgroundColor: colors.surface}]}>
+      <Icon name="search" size={19} color="slate" />
+      <TextInput
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        placeholderTextColor={colors.slate}
+        cursorColor={colors.accent}
+        maxFontSizeMultiplier={2}
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChange}
+        style={[styles.input, {color: colors.ink}]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          color="slate"
+          iconSize={20}
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADII.input,
+    marginHorizontal: SIZES.gutter,
+    marginBottom: 8,
+    paddingLeft: 14,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.target,
+    paddingHorizontal: 8,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+});

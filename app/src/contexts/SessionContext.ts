@@ -1,0 +1,13 @@
+import {createContext, use} from 'react';
+
+import type {Session} from '../session/openSession';
+
+export const SessionContext = createContext<Session | null>(null);
+
+export function useSession(): Session {
+  const session = use(SessionContext);
+  if (!session) {
+    throw new Error('useSession is for the screens of a signed-in employee');
+  }
+  return session;
+}

@@ -1,0 +1,5 @@
+import type {AlertsDevice} from './types';
+
+export function createAlertsDevice(): AlertsDevice {
+  return {};
+}

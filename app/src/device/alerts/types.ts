@@ -1,0 +1,1 @@
+export type AlertsDevice = object;

@@ -1,0 +1,5 @@
+import type {CardsDevice} from './types';
+
+export function createCardsDevice(): CardsDevice {
+  return {};
+}

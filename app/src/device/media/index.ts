@@ -1,0 +1,5 @@
+import type {MediaDevice} from './types';
+
+export function createMediaDevice(): MediaDevice {
+  return {};
+}

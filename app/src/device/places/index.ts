@@ -1,0 +1,5 @@
+import type {PlacesDevice} from './types';
+
+export function createPlacesDevice(): PlacesDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {SignInDevice} from './types';
+
+export function createSignInDevice(): SignInDevice {
+  return {};
+}

@@ -1,0 +1,6 @@
+export type CardRoutes = {
+  MeetingComposer: {conversationId: string};
+  ContactComposer: {conversationId: string};
+};
+
+export const cardScreens = <></>;

@@ -1,0 +1,3 @@
+export type DirectoryRoutes = {Profile: {employeeId: string}};
+
+export const directoryScreens = <></>;

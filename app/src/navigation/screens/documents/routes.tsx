@@ -1,0 +1,3 @@
+export type DocumentRoutes = Record<never, never>;
+
+export const documentScreens = <></>;

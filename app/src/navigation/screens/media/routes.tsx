@@ -1,0 +1,3 @@
+export type MediaRoutes = Record<never, never>;
+
+export const mediaScreens = <></>;

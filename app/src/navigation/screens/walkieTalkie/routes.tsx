@@ -1,0 +1,3 @@
+export type WalkieTalkieRoutes = {Channel: {channelId: string}};
+
+export const walkieTalkieScreens = <></>;

@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const channelsSlice = createSlice({name: 'channels', initialState: {}, reducers: {}});

@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const chatsSlice = createSlice({name: 'chats', initialState: {}, reducers: {}});

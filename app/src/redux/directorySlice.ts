@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const directorySlice = createSlice({name: 'directory', initialState: {}, reducers: {}});

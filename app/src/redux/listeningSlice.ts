@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const listeningSlice = createSlice({name: 'listening', initialState: {}, reducers: {}});

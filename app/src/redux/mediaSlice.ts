@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const mediaSlice = createSlice({name: 'media', initialState: {}, reducers: {}});

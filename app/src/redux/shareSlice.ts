@@ -1,0 +1,3 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const shareSlice = createSlice({name: 'share', initialState: {}, reducers: {}});

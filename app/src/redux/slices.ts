@@ -1,0 +1,33 @@
+import {combineSlices} from '@reduxjs/toolkit';
+
+import {accountSlice} from './accountSlice';
+import {callSlice} from './callSlice';
+import {channelsSlice} from './channelsSlice';
+import {chatsSlice} from './chatsSlice';
+import {connectionSlice} from './connectionSlice';
+import {directorySlice} from './directorySlice';
+import {listeningSlice} from './listeningSlice';
+import {locationSlice} from './locationSlice';
+import {mediaSlice} from './mediaSlice';
+import {permissionSlice} from './permissionSlice';
+import {settingsSlice} from './settingsSlice';
+import {shareSlice} from './shareSlice';
+import {talkSlice} from './talkSlice';
+
+export const allSlices = combineSlices(
+  accountSlice,
+  callSlice,
+  channelsSlice,
+  chatsSlice,
+  connectionSlice,
+  directorySlice,
+  listeningSlice,
+  locationSlice,
+  mediaSlice,
+  permissionSlice,
+  settingsSlice,
+  shareSlice,
+  talkSlice,
+);
+
+export type RootState = ReturnType<typeof allSlices>;

@@ -1,0 +1,3 @@
+export const records = `
+CREATE TABLE records (name TEXT PRIMARY KEY, json TEXT NOT NULL);
+`;

@@ -1,0 +1,5 @@
+import type {AlertsDevice} from '../../src/device/alerts/types';
+
+export function createFakeAlerts() {
+  return {} satisfies AlertsDevice;
+}

@@ -1,0 +1,5 @@
+import type {PlacesDevice} from '../../src/device/places/types';
+
+export function createFakePlaces() {
+  return {} satisfies PlacesDevice;
+}

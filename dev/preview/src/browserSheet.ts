@@ -1,0 +1,3 @@
+import type {BrowserSheet} from '@earshot/app/src/device/types';
+
+export const browserSheet: BrowserSheet = {signIn: async () => null};

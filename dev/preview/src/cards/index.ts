@@ -1,0 +1,5 @@
+import type {CardsDevice} from '@earshot/app/src/device/cards/types';
+
+export function createBrowserCards(): CardsDevice {
+  return {};
+}

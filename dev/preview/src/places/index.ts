@@ -1,0 +1,5 @@
+import type {PlacesDevice} from '@earshot/app/src/device/places/types';
+
+export function createBrowserPlaces(): PlacesDevice {
+  return {};
+}
