@@ -4,13 +4,16 @@ import http from 'node:http';
 import pretty from 'pino-pretty';
 
 import {createServer} from '@earshot/server/src/createServer';
+import {drainOnSignal} from '@earshot/server/src/drain';
 import {systemClock} from '@earshot/server/src/gateways/clock';
 import {createDiskFileStore} from '@earshot/server/src/gateways/diskFileStore';
 import {createLocalBus} from '@earshot/server/src/gateways/localBus';
+import {RedisBus} from '@earshot/server/src/gateways/redisBus';
 import {listen} from '@earshot/server/src/listen';
 import {createLog} from '@earshot/server/src/log';
 import type {Gateways} from '@earshot/server/src/services';
 
+import {checkPortIsFree} from './checkPortIsFree';
 import {DEMO_SIGN_IN_CODE} from './demo/logins';
 import {seedDemo} from './demo/seedDemo';
 import {devSettings} from './devSettings';
@@ -18,15 +21,14 @@ import {devDatabaseUrl} from './postgres/databases';
 import {projectPath} from './projectPath';
 import type {Reach} from './reach';
 
-export interface DevServer {
-  url: string;
-  close(): Promise<void>;
-}
+/** The preview is a page on another port of this machine. */
+const PREVIEW_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-function devGateways(): Gateways {
+async function devGateways(): Promise<Gateways> {
   const log = createLog('info', pretty({ignore: 'pid,hostname'}));
+  const {REDIS_URL} = process.env;
   return {
-    bus: createLocalBus(),
+    bus: REDIS_URL ? await new RedisBus(REDIS_URL, log).connect() : createLocalBus(),
     clock: systemClock,
     files: createDiskFileStore(projectPath('.dev-data/media')),
     log,
@@ -36,20 +38,36 @@ function devGateways(): Gateways {
   };
 }
 
-/** The real server with stand-ins handed in. Each of `inFront` sees a request before it does. */
-export async function startDevServer(reach: Reach, inFront: RequestHandler[]): Promise<DevServer> {
+/** Starts the real server with stand-ins handed in, and answers with its address. */
+export async function startDevServer(
+  reach: Reach,
+  serveDashboard?: (httpServer: http.Server) => Promise<RequestHandler>,
+): Promise<string> {
+  const port = Number(process.env.PORT ?? 4000);
+  const publicUrl = `http://${reach.hostname}:${port}`;
+  await checkPortIsFree(port, 'PORT');
   const databaseUrl = await devDatabaseUrl();
-  // The preview is a page on another port. It sends a bearer token, so no cookie is allowed across.
-  const front = express().use(cors());
-  const httpServer = http.createServer(front);
-  const port = await listen(httpServer, reach.listenOn, Number(process.env.PORT ?? 4000));
-  const url = `http://${reach.hostname}:${port}`;
-
-  const dashboardDir = projectPath('dashboard/dist');
-  const settings = devSettings({databaseUrl, publicUrl: url, dashboardDir});
-  const server = await createServer(settings, devGateways());
+  const settings = devSettings({
+    databaseUrl,
+    publicUrl,
+    dashboardDir: projectPath('dashboard/dist'),
+  });
+  const server = await createServer(settings, await devGateways());
   await seedDemo(server.services);
-  front.use(...inFront, server.onRequest);
-  httpServer.on('upgrade', server.onUpgrade);
-  return {url, close: server.close};
+
+  const front = express().use(cors({origin: PREVIEW_ORIGIN}));
+  const httpServer = http.createServer(front);
+  if (serveDashboard) {
+    front.use(await serveDashboard(httpServer));
+  }
+  front.use(server.onRequest);
+  // Vite has a socket of its own on this port.
+  httpServer.on('upgrade', (request, stream, head) => {
+    if (!request.url?.startsWith('/dashboard/') || !serveDashboard) {
+      server.onUpgrade(request, stream, head);
+    }
+  });
+  await listen(httpServer, reach.listenOn, port);
+  drainOnSignal(httpServer, server);
+  return publicUrl;
 }

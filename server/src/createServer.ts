@@ -2,8 +2,10 @@ import type {RequestListener} from 'node:http';
 
 import {openDatabase} from './db/openDatabase';
 import {Keyring} from './encryption/keyring';
+import {checkMasterKey} from './encryption/masterKey';
 import {createFeatures} from './features';
 import {createApp} from './http/createApp';
+import {createMetrics} from './metrics';
 import type {Gateways, Services} from './services';
 import type {Settings} from './settings/settings';
 import {Hub} from './socket/hub';
@@ -18,16 +20,27 @@ export interface EarshotServer {
   onUpgrade: UpgradeListener;
   /** Settles every deadline that has passed, without waiting for its timer. */
   sweep(): Promise<void>;
-  /** Sends phones to another node, finishes the work in hand and lets go of the database. */
+  /** Closes every socket and takes no more, so that phones reconnect to another node. */
+  sendPhonesAway(): Promise<void>;
+  /** Sends phones away, finishes the work in hand and lets go of the database. */
   close(): Promise<void>;
 }
 
 export async function createServer(settings: Settings, gateways: Gateways): Promise<EarshotServer> {
   const db = await openDatabase(settings.databaseUrl);
+  await checkMasterKey(db, settings.masterKey);
   const tasks = new Tasks(gateways.log);
   const hub = new Hub(gateways.bus);
   const keys = new Keyring(db, settings.masterKey);
-  const services: Services = {...gateways, db, hub, keys, settings, tasks};
+  const services: Services = {
+    ...gateways,
+    db,
+    hub,
+    keys,
+    metrics: createMetrics(),
+    settings,
+    tasks,
+  };
 
   const features = createFeatures(services);
   const sockets = createSocketServer(services, features);
@@ -39,6 +52,7 @@ export async function createServer(settings: Settings, gateways: Gateways): Prom
     onRequest: createApp(services, features),
     onUpgrade: sockets.onUpgrade,
     sweep: () => sweeper.runAll(),
+    sendPhonesAway: sockets.close,
     async close() {
       sweeper.stop();
       await sockets.close();

@@ -6,15 +6,20 @@ import {SetupProblem} from './setupProblem';
 /** Room for a whole site reconnecting at once. */
 const BACKLOG = 4096;
 
-/** Answers with the port, which is news when 0 was asked for. */
-export async function listen(server: Server, host: string, port: number): Promise<number> {
+/** Answers with the port, which is news when 0 was asked for. `setting` chose it. */
+export async function listen(
+  server: Server,
+  host: string,
+  port: number,
+  setting = 'PORT',
+): Promise<number> {
   try {
     await once(server.listen({host, port, backlog: BACKLOG}), 'listening');
   } catch (error) {
     const {code} = error as NodeJS.ErrnoException;
     throw new SetupProblem(
       code === 'EADDRINUSE'
-        ? `Port ${port} is taken. Stop the program that is using it, or choose another port.`
+        ? `Port ${port} is taken. Stop the program that is using it, or set ${setting} to another.`
         : `Cannot listen on ${host}:${port} (${code}). Choose another address or port.`,
     );
   }

@@ -7,6 +7,7 @@ import type {Clock} from './gateways/clock';
 import type {FileStore} from './gateways/fileStore';
 import type {PushRelay} from './gateways/pushRelay';
 import type {SmsSender} from './gateways/sms';
+import type {Metrics} from './metrics';
 import type {Settings} from './settings/settings';
 import type {Hub} from './socket/hub';
 import type {Tasks} from './tasks';
@@ -27,6 +28,7 @@ export interface Services extends Gateways {
   db: Db;
   hub: Hub;
   keys: Keyring;
+  metrics: Metrics;
   settings: Settings;
   tasks: Tasks;
 }

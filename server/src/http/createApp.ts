@@ -7,6 +7,7 @@ import type {Services} from '../services';
 import {requireAdmin, requireSession} from './access';
 import {answerErrors} from './answerErrors';
 import {dashboardSite} from './dashboardSite';
+import {observeRequests} from './observeRequests';
 import {readJson} from './readJson';
 import {securityHeaders} from './securityHeaders';
 
@@ -26,6 +27,7 @@ export function createApp(services: Services, features: Feature[]): Express {
   const routers = createRouters(features);
   const app = express().set('trust proxy', settings.trustedProxies).set('etag', false);
 
+  app.use(observeRequests(services));
   app.use(securityHeaders(), dashboardSite(settings.dashboardDir), keepOutOfCaches);
   app.get('/health', async (_req, res) => {
     await db.sequelize.authenticate();

@@ -22,6 +22,7 @@ export class Dispatcher {
   ) {}
 
   connected(): void {
+    this.services.metrics.sockets.inc();
     for (const feature of this.features.filter(each => each.onConnect)) {
       this.takeTurn(feature, async () => {
         try {
@@ -36,6 +37,7 @@ export class Dispatcher {
   }
 
   disconnected(): void {
+    this.services.metrics.sockets.dec();
     for (const feature of this.features.filter(each => each.onDisconnect)) {
       this.takeTurn(feature, async () => feature.onDisconnect?.(this.connection));
     }
@@ -64,6 +66,7 @@ export class Dispatcher {
     if (!frame) {
       throw new Refusal(400, 'malformed', 'That is not an audio frame');
     }
+    this.services.metrics.audioFrames.inc();
     this.connection.streams.get(frame.streamId)?.(frame, bytes);
   }
 
@@ -79,6 +82,7 @@ export class Dispatcher {
     const handle = feature.events[type] as EventHandler<ClientEventType>;
     const data = clientEvents[type].parse(event.data);
 
+    this.services.metrics.events.inc({type});
     this.waitingBytes += sizeBytes;
     this.takeTurn(feature, async () => {
       this.waitingBytes -= sizeBytes;
