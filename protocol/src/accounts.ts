@@ -27,8 +27,19 @@ export interface Employee {
   lastSeenAt: Instant | null;
 }
 
-/** `GET /me` */
 export interface Me {
   employee: Employee;
   company: Company;
+}
+
+/** `GET /me` */
+export interface MyAccount extends Me {
+  /** A number that an administrator has entered, which counts once the employee confirms it. */
+  pendingPhoneE164: string | null;
+  deletionRequestedAt: Instant | null;
+}
+
+export interface AccountServerEvents {
+  /** `GET /me` has a new answer. */
+  'account.changed': Record<string, never>;
 }

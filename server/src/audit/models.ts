@@ -1,7 +1,39 @@
-import type {Sequelize} from 'sequelize';
+import {
+  type CreationOptional,
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type AuditModels = object;
+interface AuditEntryRow extends Model<
+  InferAttributes<AuditEntryRow>,
+  InferCreationAttributes<AuditEntryRow>
+> {
+  id: CreationOptional<string>;
+  companyId: string;
+  actorId: string;
+  action: string;
+  /** Whom it was done to. Their name is looked up on reading, so that erasure removes it here too. */
+  employeeId: string | null;
+  createdAt: Date;
+}
 
-export function defineAuditModels(_sequelize: Sequelize): AuditModels {
-  return {};
+export interface AuditModels {
+  AuditEntry: ModelStatic<AuditEntryRow>;
+}
+
+export function defineAuditModels(sequelize: Sequelize): AuditModels {
+  return {
+    AuditEntry: sequelize.define<AuditEntryRow>('auditEntry', {
+      id: {type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true},
+      companyId: DataTypes.UUID,
+      actorId: DataTypes.UUID,
+      action: DataTypes.TEXT,
+      employeeId: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+    }),
+  };
 }

@@ -1,7 +1,36 @@
-import type {Sequelize} from 'sequelize';
+import {
+  type CreationOptional,
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type DeletionRequestModels = object;
+interface DeletionRequestRow extends Model<
+  InferAttributes<DeletionRequestRow>,
+  InferCreationAttributes<DeletionRequestRow>
+> {
+  id: CreationOptional<string>;
+  companyId: string;
+  employeeId: string;
+  requestedAt: Date;
+  erasedAt: Date | null;
+}
 
-export function defineDeletionRequestModels(_sequelize: Sequelize): DeletionRequestModels {
-  return {};
+export interface DeletionRequestModels {
+  DeletionRequest: ModelStatic<DeletionRequestRow>;
+}
+
+export function defineDeletionRequestModels(sequelize: Sequelize): DeletionRequestModels {
+  return {
+    DeletionRequest: sequelize.define<DeletionRequestRow>('deletionRequest', {
+      id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+      companyId: DataTypes.UUID,
+      employeeId: DataTypes.UUID,
+      requestedAt: DataTypes.DATE,
+      erasedAt: DataTypes.DATE,
+    }),
+  };
 }

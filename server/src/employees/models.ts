@@ -24,6 +24,11 @@ export interface EmployeeRow extends Model<
   role: CreationOptional<Role>;
   status: CreationOptional<EmployeeStatus>;
   lastSeenAt: Date | null;
+  pendingPhoneE164: string | null;
+  /** The status that reactivating gives back. */
+  deactivatedFrom: EmployeeStatus | null;
+  /** Set when they were erased or their number passed on. The number is then blank for good. */
+  closedAt: Date | null;
 }
 
 export interface EmployeeModels {
@@ -43,6 +48,9 @@ export function defineEmployeeModels(sequelize: Sequelize): EmployeeModels {
       role: {type: DataTypes.TEXT, defaultValue: 'employee'},
       status: {type: DataTypes.TEXT, defaultValue: 'invited'},
       lastSeenAt: DataTypes.DATE,
+      pendingPhoneE164: DataTypes.TEXT,
+      deactivatedFrom: DataTypes.TEXT,
+      closedAt: DataTypes.DATE,
     }),
   };
 }

@@ -1,7 +1,53 @@
-import type {Sequelize} from 'sequelize';
+import {
+  type CreationOptional,
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type SmsModels = object;
+import type {InvitationState} from '@earshot/protocol';
 
-export function defineSmsModels(_sequelize: Sequelize): SmsModels {
-  return {};
+interface InvitationRow extends Model<
+  InferAttributes<InvitationRow>,
+  InferCreationAttributes<InvitationRow>
+> {
+  /** New each time it is queued, so that a send still under way cannot settle its successor. */
+  id: CreationOptional<string>;
+  employeeId: string;
+  state: InvitationState;
+  failures: number;
+  dueAt: Date;
+  changedAt: Date;
+}
+
+interface TallyRow extends Model<InferAttributes<TallyRow>, InferCreationAttributes<TallyRow>> {
+  key: string;
+  expiresAt: Date;
+  count: number;
+}
+
+export interface SmsModels {
+  Invitation: ModelStatic<InvitationRow>;
+  Tally: ModelStatic<TallyRow>;
+}
+
+export function defineSmsModels(sequelize: Sequelize): SmsModels {
+  return {
+    Invitation: sequelize.define<InvitationRow>('invitation', {
+      id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+      employeeId: DataTypes.UUID,
+      state: DataTypes.TEXT,
+      failures: DataTypes.INTEGER,
+      dueAt: DataTypes.DATE,
+      changedAt: DataTypes.DATE,
+    }),
+    Tally: sequelize.define<TallyRow>('tally', {
+      key: {type: DataTypes.TEXT, primaryKey: true},
+      expiresAt: {type: DataTypes.DATE, primaryKey: true},
+      count: DataTypes.INTEGER,
+    }),
+  };
 }
