@@ -1,0 +1,52 @@
+import type {InferAttributes, Transaction} from 'sequelize';
+
+import type {Caller} from '../auth/caller';
+import {notFound} from '../refusal';
+import type {Services} from '../services';
+import type {CallRecordRow, CallSeatRow} from './models';
+
+/** A call that nobody else can change until the transaction ends. One that is over has no seats. */
+export interface LockedCall {
+  record: CallRecordRow;
+  seats: CallSeatRow[];
+  transaction: Transaction;
+}
+
+export type CallSnapshot = Omit<InferAttributes<CallRecordRow>, 'startedAt' | 'connectedAt'> & {
+  connectedAt?: string;
+  seats: Omit<InferAttributes<CallSeatRow>, 'expiresAt'>[];
+};
+
+/** Every change to a call starts here, so PostgreSQL puts any two that race in an order. */
+export async function lockCall(
+  {db}: Services,
+  callId: string,
+  transaction: Transaction,
+): Promise<LockedCall> {
+  const record = await db.CallRecord.findByPk(callId, {transaction, lock: true});
+  if (!record) {
+    throw notFound('call');
+  }
+  return {record, seats: await db.CallSeat.findAll({where: {callId}, transaction}), transaction};
+}
+
+export async function lockOwnCall(
+  services: Services,
+  {employeeId}: Caller,
+  callId: string,
+  transaction: Transaction,
+): Promise<LockedCall> {
+  const call = await lockCall(services, callId, transaction);
+  if (call.record.callerId !== employeeId && call.record.calleeId !== employeeId) {
+    throw notFound('call');
+  }
+  return call;
+}
+
+export function snapshotOf({record, seats}: LockedCall): CallSnapshot {
+  return {
+    ...record.toJSON(),
+    connectedAt: record.connectedAt?.toISOString(),
+    seats: seats.map(seat => seat.toJSON()),
+  };
+}
