@@ -1,0 +1,58 @@
+import {useEventListener} from 'expo';
+import {type VideoPlayer, VideoView, createVideoPlayer, useVideoPlayer} from 'expo-video';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {SECOND_MS} from '@earshot/protocol';
+
+import {saveJpeg} from './pictures';
+import type {VideoPlayerProps, Videos} from './types';
+
+/** Loads a video without playing it, which leaves the audio session alone. */
+async function withLoaded<T>(
+  uri: string,
+  read: (player: VideoPlayer, durationS: number) => Promise<T>,
+): Promise<T> {
+  const player = createVideoPlayer(null);
+  try {
+    const durationS = await new Promise<number>((resolve, reject) => {
+      player.addListener('sourceLoad', ({videoSource, duration}) => {
+        if (videoSource) {
+          resolve(duration);
+        }
+      });
+      player.addListener('statusChange', ({error}) => error && reject(new Error(error.message)));
+      player.replaceAsync(uri).catch(reject);
+    });
+    return await read(player, durationS);
+  } finally {
+    player.release();
+  }
+}
+
+function Player({uri, onError}: VideoPlayerProps): ReactNode {
+  const player = useVideoPlayer(uri, created => {
+    // The app's own audio session holds the focus.
+    created.audioMixingMode = 'mixWithOthers';
+    created.play();
+  });
+  useEventListener(player, 'statusChange', ({status}) => status === 'error' && onError());
+  return <VideoView player={player} fullscreenOptions={{enable: false}} style={styles.video} />;
+}
+
+export const videos: Videos = {
+  durationMsOf: uri => withLoaded(uri, async (_, durationS) => durationS * SECOND_MS),
+  posterOf: (uri, size) =>
+    withLoaded(uri, async player => {
+      const [frame] = await player.generateThumbnailsAsync([0]);
+      if (!frame) {
+        throw new Error('The video has no picture');
+      }
+      return saveJpeg(frame, size);
+    }),
+  Player,
+};
+
+const styles = StyleSheet.create({
+  video: {flex: 1},
+});
