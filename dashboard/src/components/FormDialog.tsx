@@ -1,0 +1,54 @@
+import {Button, Group, Modal, Stack} from '@mantine/core';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
+
+import {Failure} from './Failure';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  size?: 'md' | 'lg';
+  /** Once something is typed, a stray click or Escape no longer closes the dialog. */
+  isDirty: boolean;
+  isSaving: boolean;
+  error: Error | null;
+  onSubmit: ComponentProps<'form'>['onSubmit'];
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormDialog({
+  title,
+  submitLabel,
+  size,
+  isDirty,
+  isSaving,
+  error,
+  onSubmit,
+  onClose,
+  children,
+}: Props): ReactElement {
+  return (
+    <Modal
+      opened
+      title={title}
+      size={size}
+      closeOnClickOutside={!isDirty}
+      closeOnEscape={!isDirty}
+      onClose={onClose}>
+      <form noValidate onSubmit={onSubmit}>
+        <Stack>
+          {children}
+          <Failure error={error} />
+          <Group justify="end" gap={8} mt={4}>
+            <Button variant="default" onClick={onClose}>
+              Cancel
+            </Button>
+            <Button type="submit" loading={isSaving}>
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}

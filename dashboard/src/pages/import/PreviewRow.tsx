@@ -1,0 +1,42 @@
+import {Badge, Group, Table, Text} from '@mantine/core';
+import type {ReactElement} from 'react';
+
+import {type StaffPreviewRow, formatPhoneNumber} from '@earshot/protocol';
+
+import {jobAndTeam} from '../../text/people';
+import {OUTCOME_TONES, resultsOf} from './outcomes';
+
+interface Props {
+  row: StaffPreviewRow;
+}
+
+export function PreviewRow({row}: Props): ReactElement {
+  const readAs = row.phoneE164 && formatPhoneNumber(row.phoneE164);
+  return (
+    <Table.Tr>
+      <Table.Td>{row.row}</Table.Td>
+      <Table.Td>
+        <bdi>{row.fullName}</bdi>
+        <Text size="xs" c="dimmed">
+          <bdi>{jobAndTeam(row)}</bdi>
+        </Text>
+        <Text size="xs" c="dimmed" hiddenFrom="md">
+          <bdi>{readAs ?? row.phoneAsTyped}</bdi>
+        </Text>
+      </Table.Td>
+      <Table.Td visibleFrom="md">
+        <bdi>{row.phoneAsTyped}</bdi>
+      </Table.Td>
+      <Table.Td visibleFrom="md">{readAs}</Table.Td>
+      <Table.Td>
+        <Group gap={4}>
+          {resultsOf(row).map(result => (
+            <Badge key={result} color={OUTCOME_TONES[row.outcome]}>
+              <bdi>{result}</bdi>
+            </Badge>
+          ))}
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}

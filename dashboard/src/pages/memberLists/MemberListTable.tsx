@@ -1,0 +1,101 @@
+import {
+  Avatar,
+  Group,
+  Menu,
+  Table,
+  Text,
+  ThemeIcon,
+  UnstyledButton,
+  VisuallyHidden,
+} from '@mantine/core';
+import {type ReactElement, useMemo} from 'react';
+import type {IconType} from 'react-icons';
+
+import {Pager} from '../../components/Pager';
+import {PersonAvatar} from '../../components/PersonAvatar';
+import {RowMenu} from '../../components/RowMenu';
+import {usePages} from '../../hooks/usePages';
+import {countOf} from '../../text/counts';
+import {usePeople} from './usePeople';
+
+const FACES = 4;
+
+interface Props<List> {
+  label: string;
+  icon: IconType;
+  lists: List[];
+  describe?: (list: List) => string;
+  onEdit: (list: List) => void;
+  onDelete: (list: List) => void;
+}
+
+/** Groups and channels are both named lists of members. */
+export function MemberListTable<List extends {id: string; name: string; memberIds: string[]}>({
+  label,
+  icon: Icon,
+  lists,
+  describe,
+  onEdit,
+  onDelete,
+}: Props<List>): ReactElement {
+  const {data: people} = usePeople();
+  const names = useMemo(() => new Map(people?.map(({id, fullName}) => [id, fullName])), [people]);
+  const pages = usePages(lists, label);
+  const facesOf = (list: List): string[] =>
+    list.memberIds.flatMap(id => names.get(id) ?? []).slice(0, FACES);
+  return (
+    <>
+      <Table aria-label={label}>
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th>Name</Table.Th>
+            <Table.Th w="40%">Members</Table.Th>
+            <Table.Th w={44} p={0}>
+              <VisuallyHidden>Actions</VisuallyHidden>
+            </Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {pages.rows.map(list => (
+            <Table.Tr key={list.id}>
+              <Table.Td>
+                <Group gap={10} wrap="nowrap">
+                  <ThemeIcon variant="light" color="lilac" size={38} visibleFrom="xs">
+                    <Icon size={20} aria-hidden />
+                  </ThemeIcon>
+                  <UnstyledButton flex={1} mih="var(--control-height)" onClick={() => onEdit(list)}>
+                    <Text size="sm" fw={600}>
+                      <bdi>{list.name}</bdi>
+                    </Text>
+                    <Text size="xs" c="dimmed">
+                      {describe?.(list)}
+                    </Text>
+                  </UnstyledButton>
+                </Group>
+              </Table.Td>
+              <Table.Td>
+                <Group gap={10}>
+                  <Avatar.Group spacing={4} w={124} visibleFrom="md">
+                    {facesOf(list).map((name, index) => (
+                      <PersonAvatar key={index} name={name} />
+                    ))}
+                  </Avatar.Group>
+                  {countOf(list.memberIds.length, 'member')}
+                </Group>
+              </Table.Td>
+              <Table.Td p={0}>
+                <RowMenu name={list.name}>
+                  <Menu.Item onClick={() => onEdit(list)}>Edit</Menu.Item>
+                  <Menu.Item c="danger" onClick={() => onDelete(list)}>
+                    Delete
+                  </Menu.Item>
+                </RowMenu>
+              </Table.Td>
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+      <Pager pages={pages} />
+    </>
+  );
+}
