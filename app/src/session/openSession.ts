@@ -81,8 +81,13 @@ export async function openSession(options: SessionOptions): Promise<Session> {
 
   core.socket.on('ended', onEnded);
   stayConnected(core);
-  const session = {...core, ...(await startParts(core)), close};
-  await startAlerts(session);
-  core.socket.open();
-  return session;
+  try {
+    const session = {...core, ...(await startParts(core)), close};
+    await startAlerts(session);
+    core.socket.open();
+    return session;
+  } catch (error) {
+    await close();
+    throw error;
+  }
 }
