@@ -3,11 +3,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {selectMe} from '../../redux/accountSlice';
-import {useAppSelector} from '../../redux/hooks';
+import {useSession} from '../../contexts/SessionContext';
 import {useColors} from '../../theme/useColors';
 import {Tappable} from '../buttons/Tappable';
-import {Avatar} from '../indicators/Avatar';
+import {PersonAvatar} from '../indicators/PersonAvatar';
 import {OfflineBanner} from '../states/OfflineBanner';
 import {Text} from '../text/Text';
 
@@ -20,7 +19,7 @@ export function TabPage({title, children}: TabPageProps): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
   const {top} = useSafeAreaInsets();
-  const me = useAppSelector(selectMe);
+  const {employeeId} = useSession();
   return (
     <View style={[styles.page, {backgroundColor: colors.ground, paddingTop: top}]}>
       <View style={styles.header}>
@@ -36,7 +35,7 @@ export function TabPage({title, children}: TabPageProps): ReactNode {
           aria-label="Settings"
           onPress={() => navigation.navigate('Settings')}
           style={styles.avatar}>
-          <Avatar name={me?.employee.fullName ?? ''} size={36} />
+          <PersonAvatar employeeId={employeeId} size={36} />
         </Tappable>
       </View>
       <OfflineBanner />
