@@ -16,6 +16,7 @@ interface InvitationRow extends Model<
 > {
   /** New each time it is queued, so that a send still under way cannot settle its successor. */
   id: CreationOptional<string>;
+  companyId: string;
   employeeId: string;
   state: InvitationState;
   failures: number;
@@ -38,6 +39,7 @@ export function defineSmsModels(sequelize: Sequelize): SmsModels {
   return {
     Invitation: sequelize.define<InvitationRow>('invitation', {
       id: {type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4},
+      companyId: DataTypes.UUID,
       employeeId: DataTypes.UUID,
       state: DataTypes.TEXT,
       failures: DataTypes.INTEGER,

@@ -1,5 +1,7 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 
+import {Refusal} from '../refusal';
+
 /** How much SMS may be sent, since each one costs the operator money. A day ends at 00:00 UTC. */
 export interface SmsPolicy {
   /** ISO 3166 codes of the countries that may be texted, or null for all. */
@@ -35,4 +37,11 @@ export function countryProblem(
   return country && allowedCountries.includes(country)
     ? undefined
     : 'This server does not send SMS to that country';
+}
+
+export function requireAllowedCountry(policy: SmsPolicy, phoneE164: string): void {
+  const problem = countryProblem(policy, phoneE164);
+  if (problem) {
+    throw new Refusal(400, 'country_not_allowed', problem);
+  }
 }

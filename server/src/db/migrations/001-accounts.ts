@@ -64,12 +64,14 @@ CREATE TABLE tallies (
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY,
+  company_id uuid NOT NULL REFERENCES companies,
   employee_id uuid NOT NULL UNIQUE REFERENCES employees,
   state text NOT NULL CHECK (state IN ('queued', 'sent', 'failed')),
   failures integer NOT NULL,
   due_at timestamptz NOT NULL,
   changed_at timestamptz NOT NULL
 );
+CREATE INDEX ON invitations (company_id);
 CREATE INDEX ON invitations (due_at) WHERE state = 'queued';
 
 CREATE TABLE deletion_requests (
