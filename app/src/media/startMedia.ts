@@ -1,14 +1,39 @@
 import type {MediaPayload} from '@earshot/protocol';
 
+import {filesChanged} from '../redux/mediaSlice';
 import type {SessionCore} from '../session/sessionCore';
+import {Downloads} from './downloads';
+import {fileKey} from './mediaFile';
+import {Player} from './player';
+import {Transfers} from './transfers';
+import {Uploads} from './uploads';
 
 export interface Media {
+  downloads: Downloads;
+  player: Player;
   /** Answers with the attachment's id. Only a `Refused` is final: anything else is worth a retry. */
   upload(messageId: string, payload: MediaPayload): Promise<string>;
   /** Stops these messages' transfers and removes their files from the phone. */
   forget(messageIds: string[]): Promise<void>;
 }
 
-export async function startMedia(_core: SessionCore): Promise<Media> {
-  return {upload: () => Promise.reject(new Error('No file to upload')), forget: async () => {}};
+export async function startMedia(core: SessionCore): Promise<Media> {
+  const transfers = new Transfers(core.store);
+  const uploads = new Uploads(core, transfers);
+  const player = new Player(core);
+  core.onClose(() => transfers.cancel());
+  core.onClose(() => player.stop());
+
+  return {
+    downloads: new Downloads(core, transfers),
+    player,
+    upload: (messageId, payload) => uploads.ensure(messageId, payload),
+    async forget(messageIds) {
+      const keys = messageIds.flatMap(id => [fileKey(id, 'content'), fileKey(id, 'thumbnail')]);
+      player.stopIfAmong(messageIds);
+      await transfers.cancel(keys);
+      messageIds.forEach(id => core.services.media.files.removeFolder(id));
+      core.store.dispatch(filesChanged({keys, to: {phase: 'removed'}}));
+    },
+  };
 }

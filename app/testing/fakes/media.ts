@@ -20,7 +20,7 @@ interface FakeFile {
   durationMs?: number;
 }
 
-const keptUri = (path: KeptPath) => `kept:/${path.join('/')}`;
+const keptUri = (path: KeptPath) => `kept:/${path}`;
 
 /** A disk of short texts. Transfers go to the real server. */
 class FakeFiles implements Files {
@@ -47,7 +47,9 @@ class FakeFiles implements Files {
   share = async (uri: string) => void this.shared.push(this.read(uri));
 
   removeFolder(folder: string): void {
-    [...this.disk.keys()].filter(uri => uri.startsWith(keptUri([folder]))).forEach(this.discard);
+    [...this.disk.keys()]
+      .filter(uri => uri.startsWith(keptUri(`${folder}/`)))
+      .forEach(this.discard);
   }
 
   async upload(uri: string, url: string, transfer: Transfer) {
@@ -66,10 +68,13 @@ class FakeFiles implements Files {
   }
 
   private getHalfway({signal, onProgress}: Transfer): Promise<unknown> {
-    signal.throwIfAborted();
-    onProgress(0.5);
+    onProgress?.(0.5);
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new Error('The operation was aborted.')));
+      const abort = () => reject(new Error('The operation was aborted.'));
+      signal?.addEventListener('abort', abort);
+      if (signal?.aborted) {
+        abort();
+      }
       this.midway().then(resolve, reject);
     });
   }

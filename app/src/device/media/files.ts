@@ -3,7 +3,7 @@ import {startActivityAsync} from 'expo-intent-launcher';
 import {shareAsync} from 'expo-sharing';
 import {Platform} from 'react-native';
 
-import type {Files} from './types';
+import type {Files, KeptPath} from './types';
 
 const MEDIA_FOLDER = 'media';
 /** Where the Expo modules put their working copies, inside the cache. */
@@ -19,8 +19,8 @@ function remove(entry: File | Directory): void {
   }
 }
 
-function newFile(root: Directory, path: string[]): File {
-  const file = new File(root, MEDIA_FOLDER, ...path);
+function newFile(root: Directory, path: KeptPath): File {
+  const file = new File(root, MEDIA_FOLDER, ...path.split('/'));
   file.parentDirectory.create({intermediates: true, idempotent: true});
   return file;
 }
@@ -33,7 +33,7 @@ export async function eraseAll(): Promise<void> {
 export const files: Files = {
   sizeOf: async uri => new File(uri).size,
   find(path) {
-    const places = roots().map(root => new File(root, MEDIA_FOLDER, ...path));
+    const places = roots().map(root => new File(root, MEDIA_FOLDER, ...path.split('/')));
     return places.find(file => file.exists)?.uri ?? null;
   },
   keep: async (uri, path) => new File(uri).copy(newFile(Paths.document, path)),
@@ -48,7 +48,7 @@ export const files: Files = {
     new File(uri).upload(url, {
       httpMethod: 'PUT',
       signal,
-      onProgress: ({bytesSent, totalBytes}) => onProgress(bytesSent / Math.max(totalBytes, 1)),
+      onProgress: ({bytesSent, totalBytes}) => onProgress?.(bytesSent / Math.max(totalBytes, 1)),
     }),
   async download(url, path, {signal, onProgress}) {
     // Android writes as it receives, so the file gets its real name only once it is whole.
@@ -58,7 +58,7 @@ export const files: Files = {
       idempotent: true,
       signal,
       onProgress: ({bytesWritten, totalBytes}) =>
-        onProgress(bytesWritten / Math.max(totalBytes, 1)),
+        onProgress?.(bytesWritten / Math.max(totalBytes, 1)),
     });
     await partial.move(whole, {overwrite: true});
     return whole.uri;

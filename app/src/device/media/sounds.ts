@@ -1,11 +1,11 @@
 import {
   type AudioMode,
   AudioModule,
-  type RecordingOptions,
   RecordingPresets,
   createAudioPlayer,
   setAudioModeAsync,
 } from 'expo-audio';
+import {Platform} from 'react-native';
 
 import {SECOND_MS} from '@earshot/protocol';
 
@@ -21,8 +21,13 @@ const SHARED_SESSION: Partial<AudioMode> = {
   shouldPlayInBackground: true,
 };
 
-const SPEECH_AS_AAC: RecordingOptions = {
-  ...RecordingPresets.HIGH_QUALITY,
+const {ios, android, extension, sampleRate} = RecordingPresets.HIGH_QUALITY;
+
+/** Outside its hook, the recorder takes its options with the platform's part merged in. */
+const SPEECH_AS_AAC = {
+  extension,
+  sampleRate,
+  ...(Platform.OS === 'ios' ? ios : android),
   numberOfChannels: 1,
   bitRate: 48_000,
   isMeteringEnabled: true,
@@ -32,8 +37,7 @@ async function record(): Promise<Recording> {
   const recorder = new AudioModule.AudioRecorder(SPEECH_AS_AAC);
   try {
     await setAudioModeAsync({...SHARED_SESSION, allowsRecording: true});
-    // Only this call reads the options' `ios` and `android` parts.
-    await recorder.prepareToRecordAsync(SPEECH_AS_AAC);
+    await recorder.prepareToRecordAsync();
     recorder.record();
   } catch (error) {
     recorder.release();

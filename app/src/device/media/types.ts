@@ -17,12 +17,12 @@ export interface Pickers {
 }
 
 /** Where the app keeps a file: the folder of its message or profile photo, then the path inside. */
-export type KeptPath = [folder: string, ...names: string[]];
+export type KeptPath = `${string}/${string}`;
 
 export interface Transfer {
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** From 0 to 1. */
-  onProgress(progress: number): void;
+  onProgress?(progress: number): void;
 }
 
 /** Files move by their URI, so their content never enters JavaScript's memory. */

@@ -9,22 +9,20 @@ import {saveJpeg} from './pictures';
 import type {VideoPlayerProps, Videos} from './types';
 
 /** Loads a video without playing it, which leaves the audio session alone. */
-async function withLoaded<T>(
-  uri: string,
-  read: (player: VideoPlayer, durationS: number) => Promise<T>,
-): Promise<T> {
+async function withLoaded<T>(uri: string, read: (player: VideoPlayer) => Promise<T>): Promise<T> {
   const player = createVideoPlayer(null);
   try {
-    const durationS = await new Promise<number>((resolve, reject) => {
-      player.addListener('sourceLoad', ({videoSource, duration}) => {
-        if (videoSource) {
-          resolve(duration);
+    await new Promise<void>((resolve, reject) => {
+      player.addListener('statusChange', ({status}) => {
+        if (status === 'readyToPlay') {
+          resolve();
+        } else if (status === 'error') {
+          reject(new Error('The video could not be loaded'));
         }
       });
-      player.addListener('statusChange', ({error}) => error && reject(new Error(error.message)));
       player.replaceAsync(uri).catch(reject);
     });
-    return await read(player, durationS);
+    return await read(player);
   } finally {
     player.release();
   }
@@ -41,7 +39,7 @@ function Player({uri, onError}: VideoPlayerProps): ReactNode {
 }
 
 export const videos: Videos = {
-  durationMsOf: uri => withLoaded(uri, async (_, durationS) => durationS * SECOND_MS),
+  durationMsOf: uri => withLoaded(uri, async player => player.duration * SECOND_MS),
   posterOf: (uri, size) =>
     withLoaded(uri, async player => {
       const [frame] = await player.generateThumbnailsAsync([0]);

@@ -12,9 +12,8 @@ export function createBrowserFiles(kept: Map<string, string>): Files {
 
   return {
     sizeOf: async uri => (await blobAt(uri)).size,
-    find: path => kept.get(path.join('/')) ?? null,
-    keep: async (uri, path) =>
-      void kept.set(path.join('/'), URL.createObjectURL(await blobAt(uri))),
+    find: path => kept.get(path) ?? null,
+    keep: async (uri, path) => void kept.set(path, URL.createObjectURL(await blobAt(uri))),
     removeFolder(folder) {
       [...kept.keys()].filter(path => path.startsWith(folder)).forEach(path => kept.delete(path));
     },
@@ -27,7 +26,7 @@ export function createBrowserFiles(kept: Map<string, string>): Files {
         throw new Error(`The download was answered with ${response.status}`);
       }
       const uri = URL.createObjectURL(await response.blob());
-      kept.set(path.join('/'), uri);
+      kept.set(path, uri);
       return uri;
     },
     open: save,

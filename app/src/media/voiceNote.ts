@@ -1,0 +1,83 @@
+import {MAX_RECORDING_MS} from '@earshot/protocol';
+
+import type {Recording} from '../device/media/types';
+import type {Cancel} from '../device/types';
+import type {SessionCore} from '../session/sessionCore';
+import {takeAudio} from './audioTurn';
+import type {Draft} from './drafts';
+import {levelOf, waveformOf} from './waveform';
+
+const MEASURE_EVERY_MS = 100;
+
+export interface VoiceNoteProgress {
+  elapsedMs: number;
+  levels: number[];
+  /** The time limit, a call or leaving the app has ended it. What was said until then is kept. */
+  isCutOff: boolean;
+}
+
+/** One voice note, from the moment that the microphone opens. */
+export class VoiceNote {
+  private readonly levels: number[] = [];
+  private readonly holds: Cancel[];
+  private cancelMeasuring?: Cancel;
+  private elapsedMs = 0;
+  private draft?: Promise<Draft>;
+  /** Rejects if the microphone could not be opened. */
+  readonly started: Promise<Recording>;
+
+  constructor(
+    private readonly core: SessionCore,
+    private readonly onProgress: (progress: VoiceNoteProgress) => void,
+  ) {
+    const {clock, foreground, media} = core.services;
+    this.holds = [
+      takeAudio(core, 'talk', () => this.cutOff()),
+      foreground.subscribe(isInFront => !isInFront && this.cutOff()),
+    ];
+    this.started = media.sounds.record().then(recording => {
+      this.measure(recording, clock.now());
+      return recording;
+    });
+  }
+
+  /** Closes the microphone. Every call answers with the same draft. */
+  stop(): Promise<Draft> {
+    this.draft ??= this.finish().finally(() => this.holds.forEach(letGo => letGo()));
+    return this.draft;
+  }
+
+  async discard(): Promise<void> {
+    // A recording that failed has left nothing to remove.
+    const draft = await this.stop().catch(() => null);
+    if (draft) {
+      this.core.services.media.files.discard(draft.file.uri);
+    }
+  }
+
+  private measure(recording: Recording, startedAtMs: number): void {
+    const {clock} = this.core.services;
+    this.elapsedMs = Math.min(clock.now() - startedAtMs, MAX_RECORDING_MS);
+    this.levels.push(levelOf(recording.decibels()));
+    if (this.elapsedMs === MAX_RECORDING_MS) {
+      this.cutOff();
+    } else if (!this.draft) {
+      this.onProgress({elapsedMs: this.elapsedMs, levels: this.levels, isCutOff: false});
+      this.cancelMeasuring = clock.after(MEASURE_EVERY_MS, () =>
+        this.measure(recording, startedAtMs),
+      );
+    }
+  }
+
+  private cutOff(): void {
+    this.core.inBackground(this.stop());
+    this.onProgress({elapsedMs: this.elapsedMs, levels: this.levels, isCutOff: true});
+  }
+
+  private async finish(): Promise<Draft> {
+    this.cancelMeasuring?.();
+    const file = await (await this.started).stop();
+    const details = {durationMs: this.elapsedMs, waveform: waveformOf(this.levels)};
+    return {kind: 'voice_note', file, details};
+  }
+}
