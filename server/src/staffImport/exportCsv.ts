@@ -21,7 +21,7 @@ function toCsv(rows: unknown[][]): string {
 
 export async function exportEmployees({db}: Services, caller: Caller): Promise<string> {
   const employees = await db.Employee.findAll({
-    where: {companyId: caller.companyId},
+    where: {companyId: caller.companyId, closedAt: null},
     order: ['fullName', 'id'],
     raw: true,
   });

@@ -5,12 +5,14 @@ import {
   MAX_IMPORT_BYTES,
   type StaffPreview,
   staffFileQuery,
+  staffImportRequest,
 } from '@earshot/protocol';
 
 import type {Feature} from '../feature';
 import {callerOf} from '../http/access';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
+import {confirmImport} from './confirmImport';
 import {exportEmployees, exportRowsToFix} from './exportCsv';
 import {previewImport} from './previewImport';
 
@@ -35,6 +37,10 @@ export function staffImportFeature(services: Services): Feature {
       admin.post('/employees/import/problems', readFile, async (req, res) => {
         const csv = exportRowsToFix(await preview(req, res));
         res.attachment('rows-to-fix.csv').send(csv);
+      });
+      admin.post('/employees/import', async (req, res) => {
+        const {rows} = staffImportRequest.parse(req.body);
+        res.json(await confirmImport(services, callerOf(res), rows));
       });
       admin.get('/employees/export', async (_req, res) => {
         const csv = await exportEmployees(services, callerOf(res));
