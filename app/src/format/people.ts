@@ -8,3 +8,8 @@ export function jobAndTeam({jobTitle, team}: Pick<Employee, 'jobTitle' | 'team'>
 export function firstName(fullName: string): string {
   return fullName.replace(/ .*/, '');
 }
+
+/** "18 members" */
+export function memberCount(count: number): string {
+  return count === 1 ? '1 member' : `${count} members`;
+}

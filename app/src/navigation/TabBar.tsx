@@ -5,7 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {ActivityBars} from '../components/bars/ActivityBars';
 import {Tappable} from '../components/buttons/Tappable';
 import {Icon} from '../components/icons/Icon';
+import {UnreadBadge} from '../components/indicators/UnreadBadge';
 import {Text} from '../components/text/Text';
+import {selectUnreadTotal} from '../redux/chatsSlice';
+import {useAppSelector} from '../redux/hooks';
 import {useColors} from '../theme/useColors';
 
 const TABS = [
@@ -17,6 +20,7 @@ const TABS = [
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const colors = useColors();
+  const unreadTotal = useAppSelector(selectUnreadTotal);
   const activeName = state.routes[state.index]?.name;
   return (
     <View style={{backgroundColor: colors.ground, paddingBottom: insets.bottom}}>
@@ -25,11 +29,13 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
         {TABS.map(({name, label, icon}) => {
           const isActive = name === activeName;
           const color = isActive ? 'accent' : 'slate';
+          const unread = name === 'Chats' ? unreadTotal : 0;
           return (
             <Tappable
               key={name}
               role="tab"
               aria-label={label}
+              aria-valuetext={unread > 0 ? `${unread} unread` : undefined}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
@@ -43,6 +49,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
                 maxFontSizeMultiplier={1.3}>
                 {label}
               </Text>
+              <UnreadBadge count={unread} style={[styles.unread, {borderColor: colors.ground}]} />
             </Tappable>
           );
         })}
@@ -54,4 +61,5 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
 const styles = StyleSheet.create({
   tabs: {flexDirection: 'row', borderTopWidth: 1},
   tab: {flex: 1, alignItems: 'center', paddingTop: 7, paddingBottom: 6},
+  unread: {position: 'absolute', top: 1, left: '50%', marginLeft: 3, borderWidth: 2},
 });

@@ -1,6 +1,7 @@
 export const SIZES = {
   /** The space at each side of a page. */
   gutter: 16,
+  sheetGutter: 20,
   /** The least height and width of anything that can be pressed. */
   target: 48,
   control: 54,

@@ -6,7 +6,7 @@ import {SIZES} from '../../theme/sizes';
 import {Tappable, type TappableProps} from '../buttons/Tappable';
 import {Text} from '../text/Text';
 
-interface ListRowProps extends TappableProps {
+export interface ListRowProps extends TappableProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;

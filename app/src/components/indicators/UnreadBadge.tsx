@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {RADII} from '../../theme/sizes';
+import {useColors} from '../../theme/useColors';
+import {Text} from '../text/Text';
+
+const MAX_SHOWN_COUNT = 99;
+
+interface UnreadBadgeProps {
+  count: number;
+  isMuted?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function UnreadBadge({count, isMuted, style}: UnreadBadgeProps): ReactNode {
+  const backgroundColor = useColors()[isMuted ? 'slateFill' : 'accentFill'];
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View
+      role="img"
+      aria-label={`${count} unread`}
+      style={[styles.badge, {backgroundColor}, style]}>
+      <Text aria-hidden variant="badge" color="onFill" maxFontSizeMultiplier={1.4} centered>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 22,
+    minHeight: 22,
+    justifyContent: 'center',
+    borderRadius: RADII.round,
+    paddingHorizontal: 5,
+  },
+});
