@@ -1,7 +1,72 @@
-import type {Sequelize} from 'sequelize';
+import {
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type ConversationModels = object;
+import type {ConversationKind} from '@earshot/protocol';
 
-export function defineConversationModels(_sequelize: Sequelize): ConversationModels {
-  return {};
+/** A bigint is written as a number and read back as a string. */
+export type StoredSeq = number | string;
+
+export interface ConversationRow extends Model<
+  InferAttributes<ConversationRow>,
+  InferCreationAttributes<ConversationRow>
+> {
+  id: string;
+  companyId: string;
+  kind: ConversationKind;
+  title: string | null;
+  createdBy: string;
+  createdAt: Date;
+  deletedAt: Date | null;
+  changedSeq: StoredSeq;
+}
+
+/** The row outlives the membership, so that a sync can tell the leaver's phones. */
+export interface ConversationMemberRow extends Model<
+  InferAttributes<ConversationMemberRow>,
+  InferCreationAttributes<ConversationMemberRow>
+> {
+  conversationId: string;
+  employeeId: string;
+  joinedSeq: StoredSeq;
+  hasLeft: boolean;
+  muted: boolean;
+  readSeq: StoredSeq;
+  lastReadAt: Date | null;
+  changedSeq: StoredSeq;
+}
+
+export interface ConversationModels {
+  Conversation: ModelStatic<ConversationRow>;
+  ConversationMember: ModelStatic<ConversationMemberRow>;
+}
+
+export function defineConversationModels(sequelize: Sequelize): ConversationModels {
+  return {
+    Conversation: sequelize.define<ConversationRow>('conversation', {
+      id: {type: DataTypes.UUID, primaryKey: true},
+      companyId: DataTypes.UUID,
+      kind: DataTypes.TEXT,
+      title: DataTypes.TEXT,
+      createdBy: DataTypes.UUID,
+      createdAt: DataTypes.DATE,
+      deletedAt: DataTypes.DATE,
+      changedSeq: DataTypes.BIGINT,
+    }),
+    ConversationMember: sequelize.define<ConversationMemberRow>('conversationMember', {
+      conversationId: {type: DataTypes.UUID, primaryKey: true},
+      employeeId: {type: DataTypes.UUID, primaryKey: true},
+      joinedSeq: DataTypes.BIGINT,
+      hasLeft: DataTypes.BOOLEAN,
+      muted: DataTypes.BOOLEAN,
+      readSeq: DataTypes.BIGINT,
+      lastReadAt: DataTypes.DATE,
+      changedSeq: DataTypes.BIGINT,
+    }),
+  };
 }

@@ -1,6 +1,28 @@
-import type {Feature} from '../feature';
-import type {Services} from '../services';
+import {historyQuery, idField} from '@earshot/protocol';
 
-export function messagesFeature(_services: Services): Feature {
-  return {};
+import type {Feature} from '../feature';
+import {callerOf} from '../http/access';
+import type {Services} from '../services';
+import {historyPage} from './access';
+import {deleteMessage} from './erase';
+import {SendQueue} from './sendQueue';
+
+export function messagesFeature(services: Services): Feature {
+  const queue = new SendQueue(services);
+  return {
+    routes({signedIn}) {
+      signedIn.get('/conversations/:id/messages', async (req, res) => {
+        const id = idField.parse(req.params.id);
+        const {before} = historyQuery.parse(req.query);
+        res.json(await historyPage(services, callerOf(res), id, before));
+      });
+    },
+    events: {
+      'message.send': (connection, draft) => queue.add(connection, draft),
+      async 'message.delete'(connection, {id}) {
+        await queue.allAnswered(connection);
+        await deleteMessage(services, connection.caller, id);
+      },
+    },
+  };
 }

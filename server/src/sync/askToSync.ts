@@ -1,0 +1,15 @@
+import type {Transaction} from 'sequelize';
+
+import type {Services} from '../services';
+
+/** Has these people's phones sync once the transaction has committed. */
+export function askToSync(
+  {hub}: Services,
+  companyId: string,
+  employeeIds: string[],
+  transaction: Transaction,
+): void {
+  transaction.afterCommit(() =>
+    hub.toEmployees(companyId, [...new Set(employeeIds)], {type: 'sync.needed', data: {}}),
+  );
+}

@@ -1,0 +1,47 @@
+import type {Transaction} from 'sequelize';
+
+import {queryRows} from '../db/queryRows';
+import type {Services} from '../services';
+
+/**
+ * Takes the next `count` places in the company's order of changes, and answers with the first.
+ * The counter stays locked until the commit. So places follow commit order, which is what a sync
+ * cursor relies on, and whatever a transaction reads after this no other writer can be changing.
+ */
+export async function reserveSeqs(
+  {db}: Services,
+  companyId: string,
+  count: number,
+  transaction: Transaction,
+): Promise<number> {
+  const [counter] = await queryRows<{lastSeq: string}>(
+    db,
+    `INSERT INTO change_counters AS counter VALUES ($companyId, $count)
+     ON CONFLICT (company_id) DO UPDATE SET last_seq = counter.last_seq + $count
+     RETURNING last_seq AS "lastSeq"`,
+    {companyId, count},
+    transaction,
+  );
+  return Number(counter?.lastSeq) - count + 1;
+}
+
+/** A transaction that holds the company's counter from its start, and has one place to use. */
+export function inChangeOrder<T>(
+  services: Services,
+  companyId: string,
+  work: (seq: number, transaction: Transaction) => Promise<T>,
+): Promise<T> {
+  return services.db.sequelize.transaction(async transaction =>
+    work(await reserveSeqs(services, companyId, 1, transaction), transaction),
+  );
+}
+
+/** Every change up to this place has been committed. */
+export async function latestSeq({db}: Services, companyId: string): Promise<number> {
+  const [counter] = await queryRows<{lastSeq: number}>(
+    db,
+    'SELECT last_seq::float8 AS "lastSeq" FROM change_counters WHERE company_id = $companyId',
+    {companyId},
+  );
+  return counter?.lastSeq ?? 0;
+}

@@ -1,0 +1,60 @@
+import type {Attributes} from 'sequelize';
+
+import type {DirectoryEmployee, DirectoryPage} from '@earshot/protocol';
+
+import type {Caller} from '../auth/caller';
+import {queryRows} from '../db/queryRows';
+import type {EmployeeRow} from '../employees/models';
+import {toEmployee} from '../employees/toEmployee';
+import {listChangedGroups} from '../groups/access';
+import type {Services} from '../services';
+import {latestSeq} from './changeCounter';
+import {type DirectoryCursor, readDirectoryCursor, writeCursor} from './cursors';
+
+export const DIRECTORY_PAGE_EMPLOYEES = 1000;
+const AFTER_EVERY_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const BEFORE_EVERY_CHANGE: DirectoryCursor = {seq: -1};
+
+type ChangedEmployee = Attributes<EmployeeRow> & {seq: number};
+
+function toDirectoryEmployee(row: ChangedEmployee): DirectoryEmployee {
+  const employee = {...toEmployee(row), seq: row.seq};
+  return row.status === 'deactivated' ? {...employee, phoneE164: ''} : employee;
+}
+
+export async function directoryChangesBetween(
+  services: Services,
+  companyId: string,
+  {seq: afterSeq, employeeId: afterId = AFTER_EVERY_ID}: DirectoryCursor,
+  untilSeq: number,
+): Promise<DirectoryPage> {
+  const rows = await queryRows<ChangedEmployee>(
+    services.db,
+    `SELECT id, company_id AS "companyId", phone_e164 AS "phoneE164", full_name AS "fullName",
+            job_title AS "jobTitle", team, photo_key AS "photoKey", role, status,
+            last_seen_at AS "lastSeenAt", directory_seq::float8 AS seq
+     FROM employees
+     WHERE company_id = $companyId
+       AND (directory_seq, id) > ($afterSeq, $afterId) AND directory_seq <= $untilSeq
+     ORDER BY directory_seq, id LIMIT $limit`,
+    {companyId, afterSeq, afterId, untilSeq, limit: DIRECTORY_PAGE_EMPLOYEES},
+  );
+  const stoppedAt = rows[DIRECTORY_PAGE_EMPLOYEES - 1];
+  const endSeq = stoppedAt?.seq ?? untilSeq;
+  return {
+    employees: rows.map(toDirectoryEmployee),
+    groups: await listChangedGroups(services, {companyId, afterSeq, untilSeq: endSeq}),
+    cursor: writeCursor(endSeq, stoppedAt?.id),
+    hasMore: stoppedAt !== undefined,
+  };
+}
+
+export async function directoryPage(
+  services: Services,
+  {companyId}: Caller,
+  cursor?: string,
+): Promise<DirectoryPage> {
+  const latest = await latestSeq(services, companyId);
+  const after = cursor ? readDirectoryCursor(cursor, latest) : BEFORE_EVERY_CHANGE;
+  return directoryChangesBetween(services, companyId, after, latest);
+}
