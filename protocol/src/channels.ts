@@ -11,7 +11,7 @@ export const MAX_TRANSMISSION_FRAMES = MAX_TRANSMISSION_MS / FRAME_MS;
 /** The floor frees when its holder has sent no frame for this long. */
 export const FLOOR_SILENCE_MS = 4 * SECOND_MS;
 export const HISTORY_LIFETIME_MS = DAY_MS;
-export const HISTORY_PAGE_SIZE = 30;
+export const TRANSMISSIONS_PER_PAGE = 30;
 export const MAX_MISSED_LISTED = 100;
 export const TRANSMISSION_BARS = 28;
 
@@ -67,7 +67,7 @@ export interface Transmission extends TransmissionRef {
 }
 
 /** `GET /channels/:id/transmissions`, newest first. */
-export interface HistoryPage {
+export interface TransmissionsPage {
   transmissions: Transmission[];
   hasMore: boolean;
 }
