@@ -1,15 +1,18 @@
 import type {z} from 'zod';
 
+import type {AccountServerEvents} from './accounts';
 import {type CallServerEvents, callClientEvents} from './calls';
 import {type ChannelServerEvents, channelClientEvents} from './channels';
 import {type LocationServerEvents, locationClientEvents} from './locations';
 import {type MessageServerEvents, messageClientEvents} from './messages';
 import {type SessionServerEvents, sessionClientEvents} from './session';
+import {type SyncServerEvents, syncClientEvents} from './sync';
 
 /** The schema of each event that a phone may send. */
 export const clientEvents = {
   ...sessionClientEvents,
   ...messageClientEvents,
+  ...syncClientEvents,
   ...channelClientEvents,
   ...callClientEvents,
   ...locationClientEvents,
@@ -23,7 +26,9 @@ export type ClientEventData<T extends ClientEventType> = z.output<(typeof client
 
 /** The data of each event that the server sends. A phone ignores types that it does not know. */
 export type ServerEvents = SessionServerEvents &
+  AccountServerEvents &
   MessageServerEvents &
+  SyncServerEvents &
   ChannelServerEvents &
   CallServerEvents &
   LocationServerEvents;

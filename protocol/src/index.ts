@@ -17,6 +17,7 @@ export * from './messages';
 export * from './payloads';
 export * from './phoneNumber';
 export * from './push';
+export * from './recording';
 export * from './session';
 export * from './staffImport';
 export * from './sync';

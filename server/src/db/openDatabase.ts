@@ -1,10 +1,11 @@
 import pg from 'pg';
-import {Sequelize} from 'sequelize';
+import {Sequelize, type Transaction} from 'sequelize';
 
 import {SECOND_MS} from '@earshot/protocol';
 
 import {migrate} from './migrate';
 import {type Models, defineModels} from './models';
+import {runTransaction} from './transaction';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5 * SECOND_MS;
@@ -12,6 +13,7 @@ const POOL_WAIT_MS = 20 * SECOND_MS;
 
 export interface Db extends Models {
   sequelize: Sequelize;
+  transaction<T>(work: (transaction: Transaction) => Promise<T>): Promise<T>;
 }
 
 /** Connects, and brings the schema up to date. */
@@ -30,5 +32,9 @@ export async function openDatabase(url: string): Promise<Db> {
     await sequelize.close();
     throw error;
   }
-  return {sequelize, ...defineModels(sequelize)};
+  return {
+    sequelize,
+    transaction: work => runTransaction(sequelize, work),
+    ...defineModels(sequelize),
+  };
 }

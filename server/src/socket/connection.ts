@@ -8,6 +8,8 @@ import type {Caller} from '../auth/caller';
 /** A phone this far behind is dropped. It syncs when it is back, so it loses nothing. */
 export const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 
+const MAX_UNANSWERED_PROBES = 5;
+
 export type FrameHandler = (frame: AudioFrame, bytes: Buffer) => void;
 
 export function encodeEvent(event: ServerEvent): Buffer {
@@ -20,6 +22,7 @@ export class Connection {
   /** The audio streams that this connection may send on. Any other frame is dropped. */
   readonly streams = new Map<number, FrameHandler>();
   private isReady = false;
+  private unansweredProbes = 0;
 
   constructor(
     private readonly socket: WebSocket,
@@ -52,6 +55,19 @@ export class Connection {
       return;
     }
     this.socket.send(bytes, {binary});
+  }
+
+  /** Pings the phone, and drops it once several in a row go unanswered. A call cannot wait longer. */
+  probe(): void {
+    if (this.unansweredProbes >= MAX_UNANSWERED_PROBES) {
+      this.socket.terminate();
+      return;
+    }
+    if (this.unansweredProbes === 0) {
+      this.socket.once('pong', () => (this.unansweredProbes = 0));
+    }
+    this.unansweredProbes += 1;
+    this.socket.ping();
   }
 
   close(code: number, reason: string): void {

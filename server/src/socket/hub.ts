@@ -10,7 +10,12 @@ interface OnlineCompany {
 }
 
 type CompanyMessage =
-  | {kind: 'toEmployees'; employeeIds: readonly string[]; bytes: Uint8Array}
+  | {
+      kind: 'toEmployees';
+      employeeIds: readonly string[];
+      bytes: Uint8Array;
+      exceptConnectionId?: string;
+    }
   | {kind: 'toCompany'; bytes: Uint8Array}
   | {kind: 'endSessions'; sessionIds: readonly string[]; reason: SessionEndReason}
   | {kind: 'signal'; name: string; data: unknown};
@@ -27,8 +32,14 @@ export class Hub {
     this.rooms = new Rooms(bus);
   }
 
-  toEmployees(companyId: string, employeeIds: readonly string[], event: ServerEvent): void {
-    this.publish(companyId, {kind: 'toEmployees', employeeIds, bytes: encodeEvent(event)});
+  toEmployees(
+    companyId: string,
+    employeeIds: readonly string[],
+    event: ServerEvent,
+    exceptConnectionId?: string,
+  ): void {
+    const bytes = encodeEvent(event);
+    this.publish(companyId, {kind: 'toEmployees', employeeIds, bytes, exceptConnectionId});
   }
 
   toCompany(companyId: string, event: ServerEvent): void {
@@ -42,7 +53,11 @@ export class Hub {
   /** Makes a function that runs `handler` on each node where someone of the company is connected. */
   defineSignal<T>(name: string, handler: Signal<T>): Signal<T> {
     this.signalHandlers.set(name, handler as Signal<unknown>);
-    return (companyId, data) => this.publish(companyId, {kind: 'signal', name, data});
+    return (companyId, data) => this.signal(companyId, name, data);
+  }
+
+  signal<T>(companyId: string, name: string, data: T): void {
+    this.publish(companyId, {kind: 'signal', name, data});
   }
 
   /** An employee's connections on this node. */
@@ -96,7 +111,9 @@ export class Hub {
     switch (message.kind) {
       case 'toEmployees':
         for (const employeeId of message.employeeIds) {
-          this.connectionsOf(companyId, employeeId).forEach(to => to.write(message.bytes, false));
+          this.connectionsOf(companyId, employeeId)
+            .filter(to => to.id !== message.exceptConnectionId)
+            .forEach(to => to.write(message.bytes, false));
         }
         return;
       case 'toCompany':
