@@ -21,8 +21,8 @@ export class VoiceNote {
   private readonly levels: number[] = [];
   private readonly holds: Cancel[];
   private cancelMeasuring?: Cancel;
-  private elapsedMs = 0;
   private draft?: Promise<Draft>;
+  elapsedMs = 0;
   /** Rejects if the microphone could not be opened. */
   readonly started: Promise<Recording>;
 

@@ -1,0 +1,82 @@
+import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
+import {type ReactNode, useEffect, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+
+import {StackPage} from '../../../components/layout/StackPage';
+import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {useSession} from '../../../contexts/SessionContext';
+import {useAction} from '../../../hooks/useAction';
+import {type Draft, discardDraft} from '../../../media/drafts';
+import {sendDraft} from '../../../media/sendFiles';
+import {selectChatTitle} from '../../../redux/chatsSlice';
+import {useAppSelector} from '../../../redux/hooks';
+import type {ScreenProps} from '../../signedInStack';
+import {CaptionBar} from './components/CaptionBar';
+import {DraftCard} from './components/DraftCard';
+
+export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPreview'>): ReactNode {
+  const {conversationId, drafts: picked} = route.params;
+  const session = useSession();
+  const chatTitle = useAppSelector(state => selectChatTitle(state, conversationId));
+  const [drafts, setDrafts] = useState(picked);
+  const [caption, setCaption] = useState('');
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  const remove = (draft: Draft): void => setDrafts(left => left.filter(each => each !== draft));
+  const isDone = drafts.length === 0;
+
+  // Each leaves the list as it is queued, so that a second try after a failure doubles nothing.
+  const send = useAction(async () => {
+    for (const [index, draft] of drafts.entries()) {
+      await sendDraft(session, conversationId, draft, index === 0 ? caption : null);
+      setCaption('');
+      remove(draft);
+    }
+  });
+
+  usePreventRemove(!isDone && (send.isBusy || caption.trim() !== ''), ({data}) =>
+    setLeaving(send.isBusy ? null : data.action),
+  );
+  useEffect(() => (isDone ? navigation.goBack() : undefined), [isDone, navigation]);
+  useEffect(
+    () => () => picked.forEach(draft => discardDraft(session.services.media, draft)),
+    [picked, session],
+  );
+
+  return (
+    <StackPage title="Preview" subtitle={`To ${chatTitle}`} ground="backdrop">
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.page}>
+        <ScrollView contentContainerStyle={styles.drafts} keyboardShouldPersistTaps="handled">
+          {drafts.map(draft => (
+            <DraftCard
+              key={draft.file.uri}
+              draft={draft}
+              onRemove={picked.length > 1 && !send.isBusy ? () => remove(draft) : undefined}
+            />
+          ))}
+        </ScrollView>
+        <CaptionBar
+          caption={caption}
+          onChange={setCaption}
+          error={send.error}
+          isBusy={send.isBusy}
+          onSend={send.run}
+        />
+      </KeyboardAvoidingView>
+      {leaving && (
+        <ConfirmSheet
+          title="Discard this message?"
+          message="It has not been sent, and the caption will be lost."
+          confirmLabel="Discard"
+          onConfirm={async () => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </StackPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  drafts: {flexGrow: 1, gap: 12, paddingHorizontal: 12, paddingVertical: 6},
+});

@@ -1,0 +1,20 @@
+import type {ReactNode} from 'react';
+
+import type {RunningTransfer} from '../useMessageFile';
+import {type DiscColors, RoundButton} from './RoundButton';
+
+interface CancelTransferButtonProps extends DiscColors {
+  transfer: RunningTransfer;
+}
+
+export function CancelTransferButton({transfer, ...colors}: CancelTransferButtonProps): ReactNode {
+  return (
+    <RoundButton
+      {...colors}
+      label={`Cancel ${transfer.direction}`}
+      icon="close"
+      progress={transfer.progress}
+      onPress={transfer.cancel}
+    />
+  );
+}

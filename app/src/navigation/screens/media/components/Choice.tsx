@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {IconName} from '../../../../components/icons/Icon';
+import {IconTile} from '../../../../components/icons/IconTile';
+import {ListRow} from '../../../../components/layout/ListRow';
+import type {Tone} from '../../../../theme/colors';
+
+interface ChoiceProps {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function Choice({icon, tone, ...row}: ChoiceProps): ReactNode {
+  const tile = <IconTile icon={icon} tone={tone} size={44} />;
+  return <ListRow {...row} lines={0} leading={tile} style={styles.row} />;
+}
+
+const styles = StyleSheet.create({
+  row: {paddingHorizontal: 0, paddingVertical: 2},
+});

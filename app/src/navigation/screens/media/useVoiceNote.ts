@@ -1,0 +1,69 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {SECOND_MS} from '@earshot/protocol';
+
+import {Refused} from '../../../apis/failure';
+import {useSession} from '../../../contexts/SessionContext';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {sendDraft} from '../../../media/sendFiles';
+import {VoiceNote, type VoiceNoteProgress} from '../../../media/voiceNote';
+import {ensurePermission} from '../../../permissions/ensurePermission';
+
+const SHORTEST_NOTE_MS = SECOND_MS;
+const TOO_SHORT = {code: 'too_short', message: 'Too short to send. Hold to record.'};
+const NO_MICROPHONE = {code: 'no_microphone', message: 'The microphone could not be opened'};
+
+interface VoiceNoteControls {
+  /** Null while there is no recording. */
+  progress: VoiceNoteProgress | null;
+  start(): void;
+  send(): void;
+  cancel(): void;
+}
+
+export function useVoiceNote(conversationId: string): VoiceNoteControls {
+  const session = useSession();
+  const attempt = useAttempt();
+  const current = useRef<VoiceNote | null>(null);
+  const [progress, setProgress] = useState<VoiceNoteProgress | null>(null);
+  useEffect(() => () => void current.current?.discard(), []);
+
+  function takeNote(): VoiceNote | null {
+    const note = current.current;
+    current.current = null;
+    setProgress(null);
+    return note;
+  }
+
+  async function start(): Promise<void> {
+    // The system's question lifts the finger, so recording begins with the next press.
+    if (!(await session.services.permissions.has('microphone'))) {
+      await ensurePermission(session, 'microphone');
+      return;
+    }
+    current.current ??= new VoiceNote(session, next => current.current && setProgress(next));
+    session.services.haptics.play('tap');
+    await current.current.started.catch(async () => {
+      await takeNote()?.discard();
+      throw new Refused(NO_MICROPHONE);
+    });
+  }
+
+  async function send(note: VoiceNote | null): Promise<void> {
+    if (!note || note.elapsedMs < SHORTEST_NOTE_MS) {
+      await note?.discard();
+      throw new Refused(TOO_SHORT);
+    }
+    await sendDraft(session, conversationId, await note.stop());
+  }
+
+  return {
+    progress,
+    start: () => attempt(start()),
+    send: () => attempt(send(takeNote())),
+    cancel() {
+      session.services.haptics.play('warning');
+      void takeNote()?.discard();
+    },
+  };
+}
