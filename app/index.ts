@@ -1,4 +1,5 @@
 import {registerRootComponent} from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import {createElement} from 'react';
 
 import {App} from './src/App';
@@ -10,6 +11,12 @@ if (!serverUrl) {
   throw new Error("Build the app with EXPO_PUBLIC_SERVER_URL set to your server's address");
 }
 
-const runtime = startRuntime(createNativeServices(new URL(serverUrl).origin));
+void SplashScreen.preventAutoHideAsync();
 
-registerRootComponent(() => createElement(App, {runtime}));
+const services = createNativeServices(
+  new URL(serverUrl).origin,
+  process.env.EXPO_PUBLIC_BUGSNAG_KEY,
+);
+const runtime = startRuntime(services);
+
+registerRootComponent(() => createElement(App, {runtime, onReady: SplashScreen.hide}));

@@ -1,6 +1,13 @@
 import type {Services} from './device/services';
-import {foregroundChanged, networkChanged} from './redux/connectionSlice';
+import {selectAccountPhase} from './redux/accountSlice';
+import {
+  foregroundChanged,
+  networkChanged,
+  selectIsInFront,
+  selectNetwork,
+} from './redux/connectionSlice';
 import {type AppStore, createStore} from './redux/store';
+import {watch} from './redux/watch';
 import {Account} from './session/account';
 
 export interface Runtime {
@@ -17,6 +24,15 @@ export function startRuntime(services: Services): Runtime {
   services.network.subscribe(network => store.dispatch(networkChanged(network)));
 
   const account = new Account(services, store);
-  rehydrated.then(() => account.restore()).catch(services.crashReports.report);
+  watch(store, selectNetwork, ({isConnected}) => isConnected && account.checkWithServer());
+  watch(store, selectIsInFront, isInFront => {
+    if (isInFront && selectAccountPhase(store.getState()) === 'unreadable') {
+      // An iPhone's keychain is shut until the first unlock, and a push may start the app before it.
+      void account.restore();
+    } else if (isInFront) {
+      account.checkWithServer();
+    }
+  });
+  void rehydrated.then(() => account.restore());
   return {services, store, account};
 }

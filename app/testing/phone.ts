@@ -2,8 +2,10 @@ import {AxiosError} from 'axios';
 
 import type {Person} from '@earshot/server/testing/company';
 
+import {selectAccountPhase} from '../src/redux/accountSlice';
 import {selectIsOnline} from '../src/redux/connectionSlice';
 import type {RootState} from '../src/redux/slices';
+import {watch} from '../src/redux/watch';
 import {type Runtime, startRuntime} from '../src/runtime';
 import type {Session} from '../src/session/openSession';
 import {type FakeServices, createFakeServices} from './fakes/services';
@@ -23,6 +25,7 @@ export class Phone {
 
   constructor(readonly services: FakeServices) {
     this.runtime = startRuntime(services);
+    watch(this.runtime.store, selectAccountPhase, () => failRequestsWhileOffline(this));
     running.add(this);
   }
 
@@ -73,15 +76,19 @@ function failRequestsWhileOffline({runtime, services}: Phone): void {
 export async function startPhone(services: FakeServices): Promise<Phone> {
   const phone = new Phone(services);
   await phone.until(state => state.account.phase !== 'starting');
-  failRequestsWhileOffline(phone);
   return phone;
 }
 
+/** A phone on which the app has just been installed. */
+export function newPhone({server}: Workplace): Promise<Phone> {
+  return startPhone(createFakeServices(server.url, server.clock.now()));
+}
+
 /** A phone on which this person is signed in and online. */
-export async function phoneOf({server, company}: Workplace, person: Person): Promise<Phone> {
-  const phone = await startPhone(createFakeServices(server.url, server.clock.now()));
+export async function phoneOf(workplace: Workplace, person: Person): Promise<Phone> {
+  const {company} = workplace;
+  const phone = await newPhone(workplace);
   await phone.runtime.account.signIn(person.token!, {employee: person.employee, company});
-  failRequestsWhileOffline(phone);
   await phone.until(selectIsOnline);
   return phone;
 }

@@ -1,4 +1,4 @@
-import axios, {type AxiosInstance} from 'axios';
+import axios, {type AxiosInstance, HttpStatusCode, isAxiosError} from 'axios';
 
 import {SECOND_MS, SESSION_END_REASONS, type SessionEndReason} from '@earshot/protocol';
 
@@ -8,8 +8,21 @@ const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 export type Http = AxiosInstance;
 
-export function createHttp(serverUrl: string): Http {
-  return axios.create({baseURL: serverUrl, timeout: REQUEST_TIMEOUT_MS, allowAbsoluteUrls: false});
+export function createHttp(serverUrl: string, token?: string): Http {
+  return axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    allowAbsoluteUrls: false,
+    headers: token ? {Authorization: `Bearer ${token}`} : {},
+  });
+}
+
+/** Only our server's own word ends a session. A bare 401 from a proxy does not. */
+export function endReasonOf(error: unknown): SessionEndReason | undefined {
+  if (!isAxiosError(error) || error.response?.status !== HttpStatusCode.Unauthorized) {
+    return undefined;
+  }
+  return SESSION_END_REASONS.find(reason => reason === failureOf(error).code);
 }
 
 interface SessionAccess {
@@ -23,9 +36,9 @@ export function createSessionHttp(
   serverUrl: string,
   {token, signal, onEnded}: SessionAccess,
 ): Http {
-  const http = createHttp(serverUrl).create({headers: {Authorization: `Bearer ${token}`}, signal});
+  const http = createHttp(serverUrl, token).create({signal});
   http.interceptors.response.use(undefined, (error: unknown) => {
-    const reason = SESSION_END_REASONS.find(each => each === failureOf(error).code);
+    const reason = endReasonOf(error);
     if (reason) {
       onEnded(reason);
     }

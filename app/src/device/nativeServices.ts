@@ -20,11 +20,13 @@ import {createSignInDevice} from './signIn';
 import {sqlite} from './sqlite';
 import {toast} from './toast';
 
-export function createNativeServices(serverUrl: string): Services {
+export function createNativeServices(serverUrl: string, bugsnagKey?: string): Services {
+  // First, since Bugsnag listens to NetInfo, and configuring NetInfo drops its listeners.
+  const network = createNetwork(serverUrl);
   return {
     serverUrl,
     openWebSocket: url => new WebSocket(url),
-    crashReports: createCrashReports(),
+    crashReports: createCrashReports(bugsnagKey),
     alerts: createAlertsDevice(),
     audio: createAudioDevice(),
     browserSheet,
@@ -34,7 +36,7 @@ export function createNativeServices(serverUrl: string): Services {
     foreground,
     haptics,
     media: createMediaDevice(),
-    network: createNetwork(serverUrl),
+    network,
     permissions,
     places: createPlacesDevice(),
     random,

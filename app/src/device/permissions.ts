@@ -3,7 +3,7 @@ import {
   PERMISSIONS,
   type Permission,
   type PermissionStatus,
-  checkMultiple,
+  check,
   checkNotifications,
   openSettings,
   requestMultiple,
@@ -12,7 +12,11 @@ import {
 
 import type {PermissionKind, Permissions} from './types';
 
-type SystemPermissions = Record<Exclude<PermissionKind, 'notifications'>, Permission[]>;
+/** The first of each list decides. The rest are asked for along with it. */
+type SystemPermissions = Record<
+  Exclude<PermissionKind, 'notifications'>,
+  [Permission, ...Permission[]]
+>;
 
 const {ANDROID, IOS} = PERMISSIONS;
 
@@ -26,31 +30,34 @@ const ON_IOS: SystemPermissions = {
 };
 
 const ON_ANDROID: SystemPermissions = {
-  microphone: [ANDROID.RECORD_AUDIO],
+  // InCallManager ignores Bluetooth headsets without the second.
+  microphone: [ANDROID.RECORD_AUDIO, ANDROID.BLUETOOTH_CONNECT],
   camera: [ANDROID.CAMERA],
-  location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+  location: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
   backgroundLocation: [ANDROID.ACCESS_BACKGROUND_LOCATION],
-  calendar: [ANDROID.READ_CALENDAR, ANDROID.WRITE_CALENDAR],
-  contacts: [ANDROID.READ_CONTACTS, ANDROID.WRITE_CONTACTS],
+  calendar: [ANDROID.WRITE_CALENDAR, ANDROID.READ_CALENDAR],
+  contacts: [ANDROID.WRITE_CONTACTS, ANDROID.READ_CONTACTS],
 };
 
 const ON_THIS_PHONE = Platform.OS === 'ios' ? ON_IOS : ON_ANDROID;
 
-/** One is enough: Android grants a pair together, except that location may be approximate only. */
-function isAnyGranted(statuses: PermissionStatus[]): boolean {
-  return statuses.some(status => status === 'granted' || status === 'limited');
+function isGranted(status: PermissionStatus): boolean {
+  return status === 'granted' || status === 'limited';
 }
 
 export const permissions: Permissions = {
   async has(kind) {
-    return kind === 'notifications'
-      ? isAnyGranted([(await checkNotifications()).status])
-      : isAnyGranted(Object.values(await checkMultiple(ON_THIS_PHONE[kind])));
+    if (kind === 'notifications') {
+      return isGranted((await checkNotifications()).status);
+    }
+    return isGranted(await check(ON_THIS_PHONE[kind][0]));
   },
   async request(kind) {
-    return kind === 'notifications'
-      ? isAnyGranted([(await requestNotifications(['alert', 'badge', 'sound'])).status])
-      : isAnyGranted(Object.values(await requestMultiple(ON_THIS_PHONE[kind])));
+    if (kind === 'notifications') {
+      return isGranted((await requestNotifications(['alert', 'badge', 'sound'])).status);
+    }
+    const statuses = await requestMultiple(ON_THIS_PHONE[kind]);
+    return isGranted(statuses[ON_THIS_PHONE[kind][0]]);
   },
   openSettings: () => openSettings('application'),
 };

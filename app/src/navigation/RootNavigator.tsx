@@ -5,12 +5,28 @@ import type {ReactNode} from 'react';
 import {PermissionSheet} from '../components/sheets/PermissionSheet';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {SessionContext} from '../contexts/SessionContext';
-import {selectAccountPhase} from '../redux/accountSlice';
+import {selectAccountPhase, selectFirstRunStep} from '../redux/accountSlice';
 import {useAppSelector} from '../redux/hooks';
 import {useColors} from '../theme/useColors';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
 import {CallOverlay} from './screens/calls/CallOverlay';
+import {NewNumberPrompt} from './screens/settings/components/NewNumberPrompt';
+import {PermissionsScreen} from './screens/signIn/PermissionsScreen';
+import {UnreadableScreen} from './screens/signIn/UnreadableScreen';
+
+function SignedInScreens(): ReactNode {
+  const firstRunStep = useAppSelector(selectFirstRunStep);
+  if (firstRunStep) {
+    return <PermissionsScreen kind={firstRunStep} />;
+  }
+  return (
+    <>
+      <SignedInNavigator />
+      <NewNumberPrompt />
+    </>
+  );
+}
 
 /** One navigator for each sign-in state. A call sits above them all, and above their sheets. */
 export function RootNavigator(): ReactNode {
@@ -18,18 +34,17 @@ export function RootNavigator(): ReactNode {
   const phase = useAppSelector(selectAccountPhase);
   const {session} = useRuntime().account;
   const theme = {...DefaultTheme, colors: {...DefaultTheme.colors, background: colors.ground}};
-  if (phase === 'starting') {
-    return null;
-  }
   return (
-    <SessionContext value={session}>
+    // The key takes open sheets away with the session. They would otherwise slide out without it.
+    <SessionContext key={phase} value={session}>
       <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
         <BottomSheetModalProvider>
           <BottomSheetModalProvider>
             {phase === 'signedOut' && <SignedOutNavigator />}
-            {phase === 'signedIn' && <SignedInNavigator />}
+            {phase === 'signedIn' && <SignedInScreens />}
+            {phase === 'unreadable' && <UnreadableScreen />}
           </BottomSheetModalProvider>
-          {session && <CallOverlay />}
+          {phase === 'signedIn' && <CallOverlay />}
           <PermissionSheet />
         </BottomSheetModalProvider>
       </NavigationContainer>

@@ -1,7 +1,22 @@
+import {createStackNavigator} from '@react-navigation/stack';
 import type {ReactNode} from 'react';
 
-import {Text} from '../components/text/Text';
+import {CodeScreen} from './screens/signIn/CodeScreen';
+import {CountryPickerScreen} from './screens/signIn/CountryPickerScreen';
+import {ScanInvitationScreen} from './screens/signIn/ScanInvitationScreen';
+import {SignInScreen} from './screens/signIn/SignInScreen';
+import type {SignedOutRoutes} from './signedOutStack';
+import {STACK_OPTIONS} from './stackOptions';
+
+const Stack = createStackNavigator<SignedOutRoutes>();
 
 export function SignedOutNavigator(): ReactNode {
-  return <Text role="heading">Welcome to Earshot</Text>;
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="CountryPicker" component={CountryPickerScreen} />
+      <Stack.Screen name="ScanInvitation" component={ScanInvitationScreen} />
+      <Stack.Screen name="Code" component={CodeScreen} />
+    </Stack.Navigator>
+  );
 }

@@ -1,3 +1,20 @@
-export type SettingsRoutes = {Settings: undefined};
+import type {CodeSent} from '@earshot/protocol';
 
-export const settingsScreens = <></>;
+import {Stack} from '../../signedInStack';
+import {ConfirmNumberScreen} from './ConfirmNumberScreen';
+import {DevicesScreen} from './DevicesScreen';
+import {SettingsScreen} from './SettingsScreen';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+  Devices: undefined;
+  ConfirmNumber: {phoneE164: string} & CodeSent;
+};
+
+export const settingsScreens = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Devices" component={DevicesScreen} />
+    <Stack.Screen name="ConfirmNumber" component={ConfirmNumberScreen} />
+  </>
+);
