@@ -2,6 +2,7 @@ import type {
   Conversation,
   Instant,
   KindAndPayload,
+  MediaPayload,
   Message,
   MessageKind,
   Tick,
@@ -74,4 +75,11 @@ export interface MessengerEvents {
   deleted: [messages: ChatMessage[]];
   /** Something of these chats has changed. */
   changed: [conversationIds: string[]];
+}
+
+/** What the messenger needs done with the files that messages carry. */
+export interface MessageFiles {
+  /** Answers with the attachment's id. Only a `Refused` is final. */
+  upload(messageId: string, payload: MediaPayload): Promise<string>;
+  forget(messageIds: string[]): Promise<void>;
 }

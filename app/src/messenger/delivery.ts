@@ -1,0 +1,79 @@
+import {type RefusalBody, newMessage} from '@earshot/protocol';
+
+import {startConversation} from '../apis/chats';
+import {Refused, failureOf} from '../apis/failure';
+import type {Cancel} from '../device/types';
+import {selectChat} from '../redux/chatsSlice';
+import type {SessionCore} from '../session/sessionCore';
+import {needsUpload} from './composeMessage';
+import {retryDelayMs} from './retryDelay';
+import {readJoinedSeqs} from './tables/chats';
+import type {ChatMessage, MessageFiles} from './types';
+
+/** A direct chat that was started on this phone has to exist on the server before its first message. */
+async function ensureOnServer(
+  {db, http, store}: SessionCore,
+  conversationId: string,
+): Promise<void> {
+  const peerId = selectChat(store.getState(), conversationId)?.peerId;
+  if (!peerId || (await readJoinedSeqs(db, [conversationId])).size > 0) {
+    return;
+  }
+  try {
+    await startConversation(http, {memberIds: [peerId]});
+  } catch (error) {
+    const failure = failureOf(error);
+    throw failure.code === 'not_found' ? new Refused(failure) : error;
+  }
+}
+
+/** Sends one message again and again, ever less often, until it is stopped. */
+export class Delivery {
+  private tries = 0;
+  private isStopped = false;
+  private cancelRetry: Cancel = () => {};
+
+  constructor(
+    private readonly core: SessionCore,
+    private readonly files: MessageFiles,
+    readonly message: ChatMessage,
+    private readonly onRefused: (refusal: RefusalBody) => Promise<void>,
+  ) {}
+
+  start(): void {
+    this.core.inBackground(this.tryOnce());
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.cancelRetry();
+  }
+
+  private async tryOnce(): Promise<void> {
+    try {
+      await this.send();
+    } catch (error) {
+      // Any other failure is the link's, which is what the next try is for.
+      if (error instanceof Refused && !this.isStopped) {
+        await this.onRefused(error.refusal);
+      }
+    }
+    if (!this.isStopped) {
+      const delayMs = retryDelayMs(this.tries);
+      this.tries += 1;
+      this.cancelRetry = this.core.services.clock.after(delayMs, () => this.start());
+    }
+  }
+
+  private async send(): Promise<void> {
+    const {core, files, message} = this;
+    await ensureOnServer(core, message.conversationId);
+    const uploadedId = needsUpload(message)
+      ? await files.upload(message.id, message.payload)
+      : null;
+    if (!this.isStopped) {
+      const attachmentId = uploadedId ?? message.attachmentId;
+      core.socket.send('message.send', newMessage.parse({...message, attachmentId}));
+    }
+  }
+}
