@@ -93,7 +93,8 @@ function isAbout(call: LiveCall, update: CallUpdate): boolean {
 
 function afterUpdate(call: LiveCall, update: CallUpdate, serverNow: number): Call {
   const {callId, streamId, connectedAt} = update;
-  if (streamId !== undefined && connectedAt !== undefined) {
+  // Whatever the server says, only this phone's owner can turn a ring into an open microphone.
+  if (streamId !== undefined && connectedAt !== undefined && call.phase !== 'incoming') {
     return {
       phase: 'connected',
       callId,

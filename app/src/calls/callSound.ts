@@ -4,12 +4,13 @@ import {
   audioInterrupted,
   loudspeakerSwitched,
   selectCall,
+  selectCallMicrophone,
   selectIsOnCall,
 } from '../redux/callSlice';
 import {watch} from '../redux/watch';
 import {playTone, startRingback} from '../voice/tones';
 import type {CallCore} from './callCore';
-import type {Call} from './callMachine';
+import type {Call, EndedCall} from './callMachine';
 import {CallVoice, type VoiceListener} from './callVoice';
 
 /** Makes what is heard follow the call's phase, so that however a call ends, it all stops. */
@@ -26,12 +27,19 @@ export function startCallSound(core: CallCore, listener: VoiceListener): void {
     return phase === 'ringing' ? startRingback(audio.speaker) : null;
   }
 
+  // As part of the call, so that it stays in the earpiece of a phone that is still at someone's ear.
+  function playEnding({outcome}: EndedCall): void {
+    if (selectCallMicrophone(store.getState()) !== 'held') {
+      playTone(audio, outcome === 'busy' ? 'callBusy' : 'callEnded', 'call');
+    }
+  }
+
   // Each sound starts before the last one stops, or other apps would get the audio in between.
   function follow(call: Call): void {
     const stopLastRing = stopRinging;
     stopRinging = startRinging(call);
     if (call.phase === 'ended') {
-      playTone(audio, call.outcome === 'busy' ? 'callBusy' : 'callEnded');
+      playEnding(call);
     }
     if (selectIsOnCall(store.getState())) {
       voice ??= new CallVoice(core, listener);

@@ -49,6 +49,7 @@ export class CallVoice {
       watch(core.store, selectCallMicrophone, () => this.settleMicrophone()),
       watch(core.store, selectIsOnLoudspeaker, isOn => this.route(isOn)),
     ];
+    this.route(selectIsOnLoudspeaker(core.store.getState()));
     this.settleMicrophone();
   }
 

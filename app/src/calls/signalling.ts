@@ -9,7 +9,8 @@ import {type Call, type CallEvent, type CallOutcome, isLive, nextCall} from './c
 /** Keeps the phone's call and the server's in agreement, across any loss of the socket. */
 export class Signalling {
   private cancelGivingUp: Cancel | null = null;
-  private lastLeftCallId: string | null = null;
+  /** A call that this phone has left, until the server confirms that it is over. */
+  private leftCallId: string | null = null;
 
   constructor(private readonly core: CallCore) {
     const {socket, store, onClose} = core;
@@ -17,6 +18,7 @@ export class Signalling {
     socket.on('call.state', update => this.follow(update));
     socket.on('call.peer', ({callId, ...peer}) => this.apply({type: 'peerChanged', callId, peer}));
     socket.on('error', refusal => this.refused(refusal));
+    socket.on('session.pulse', () => this.repeatHangUp());
     socket.on('down', () => this.waitForSocket());
     socket.on('session.ready', () => this.resume());
     onClose(watch(store, selectCallMicrophone, () => this.reportMicrophone()));
@@ -53,7 +55,7 @@ export class Signalling {
     if (isLive(call)) {
       const type = call.phase === 'incoming' ? 'call.decline' : 'call.end';
       this.core.socket.send(type, {callId: call.callId});
-      this.lastLeftCallId = call.callId;
+      this.leftCallId = call.callId;
       this.apply({type: 'stopped', outcome});
     }
   }
@@ -77,8 +79,7 @@ export class Signalling {
   }
 
   private ring(callId: string, peerId: string): void {
-    if (callId === this.lastLeftCallId) {
-      this.core.socket.send('call.decline', {callId});
+    if (callId === this.leftCallId) {
       return;
     }
     // The server rings only someone who is free, so an earlier call ended while this phone was away.
@@ -89,16 +90,25 @@ export class Signalling {
   }
 
   private follow(update: CallUpdate): void {
+    const {callId, state} = update;
+    const isOver = state !== 'ringing' && state !== 'connected';
+    if (callId === this.leftCallId) {
+      this.leftCallId = isOver ? null : callId;
+      return;
+    }
     this.apply({type: 'updated', update});
-    if (this.isIn(update.callId)) {
+    if (this.isIn(callId)) {
       this.reportMicrophone();
-    } else if (update.state === 'ringing' || update.state === 'connected') {
-      // This phone hung up while it was offline, or the app has been restarted since.
-      this.core.socket.send('call.end', {callId: update.callId});
+    } else if (!isOver) {
+      // This phone gave the call up for lost, or the app has been restarted since.
+      this.core.socket.send('call.end', {callId});
     }
   }
 
   private refused({event, callId, code}: ServerEvents['error']): void {
+    if (callId === this.leftCallId && code === 'not_found') {
+      this.leftCallId = null;
+    }
     if (this.isIn(callId) && (event === 'call.invite' || event === 'call.accept')) {
       this.leave(code === 'not_found' ? 'unavailable' : 'failed');
     }
@@ -124,9 +134,17 @@ export class Signalling {
     this.cancelGivingUp = null;
   }
 
+  /** A hang-up that was lost, or that the server could not store, would leave both people busy. */
+  private repeatHangUp(): void {
+    if (this.leftCallId) {
+      this.core.socket.send('call.end', {callId: this.leftCallId});
+    }
+  }
+
   /** Says again whatever the server may not have heard. It answers with the call's state. */
   private resume(): void {
     this.stopWaiting();
+    this.repeatHangUp();
     const {call} = this;
     if (call.phase === 'calling') {
       this.core.socket.send('call.invite', {callId: call.callId, calleeId: call.peerId});

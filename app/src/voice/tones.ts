@@ -1,6 +1,6 @@
 import {SAMPLE_RATE_HZ} from '@earshot/protocol';
 
-import type {AudioDevice, Samples, Speaker} from '../device/audio/types';
+import type {AudioDevice, Samples, SessionUse, Speaker} from '../device/audio/types';
 import {openPlayback} from './playback';
 import {samplesIn} from './samples';
 
@@ -27,8 +27,8 @@ const RINGBACK: Note[] = [[425, 1000], [REST, 3000]];
 export type Tone = keyof typeof TONES;
 
 /** Plays over whatever else is playing. */
-export function playTone(audio: AudioDevice, tone: Tone): void {
-  const queue = openPlayback(audio, () => queue.close());
+export function playTone(audio: AudioDevice, tone: Tone, use?: SessionUse): void {
+  const queue = openPlayback(audio, () => queue.close(), use);
   queue.enqueue(synthesise(TONES[tone]));
 }
 

@@ -3,7 +3,7 @@ import type {MicrophoneState} from '@earshot/protocol';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {type LockedCall, lockOwnCall, snapshotOf} from './lockCall';
-import {ringingSeatOf, seatOfPhone, takenBy} from './seats';
+import {ringingSeatOf, seatOfPhone} from './seats';
 import {showCall} from './switchboard';
 import {connectCall, finishCall, markDeclined, saveCall} from './transitions';
 
@@ -14,7 +14,7 @@ async function actOnCall(
   callId: string,
   act?: (call: LockedCall) => Promise<void>,
 ): Promise<void> {
-  await services.db.sequelize.transaction(async transaction => {
+  await services.db.transaction(async transaction => {
     const call = await lockOwnCall(services, connection.caller, callId, transaction);
     const {revision} = call.record;
     await act?.(call);
@@ -40,8 +40,7 @@ export function acceptCall(
   return actOnCall(services, connection, callId, async call => {
     const seat = ringingSeatOf(call, connection);
     if (seat) {
-      await seat.update(takenBy(services, connection), {transaction: call.transaction});
-      await connectCall(services, call);
+      await connectCall(services, call, seat, connection);
     }
   });
 }
@@ -73,7 +72,7 @@ export async function reportMicrophone(
   connection: Connection,
   {callId, microphone}: {callId: string; microphone: MicrophoneState},
 ): Promise<void> {
-  await services.db.sequelize.transaction(async transaction => {
+  await services.db.transaction(async transaction => {
     const call = await lockOwnCall(services, connection.caller, callId, transaction);
     const seat = seatOfPhone(call, connection)?.set({microphone, connectionId: connection.id});
     if (seat?.changed()) {

@@ -4,11 +4,10 @@ import {acceptCall, checkCall, declineCall, hangUp, reportMicrophone} from './ac
 import {placeCall} from './placeCall';
 import {awaitReconnect, rejoinCall} from './reconnecting';
 import {SWEEP_INTERVAL_MS, sweepCalls} from './sweepCalls';
-import {switchboardOf} from './switchboard';
+import {followCallChanges} from './switchboard';
 
 export function callsFeature(services: Services): Feature {
-  // This node must follow the others' calls even before it has changed one itself.
-  switchboardOf(services.hub);
+  followCallChanges(services.hub);
 
   return {
     events: {

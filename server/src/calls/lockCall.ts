@@ -43,6 +43,21 @@ export async function lockOwnCall(
   return call;
 }
 
+/** Runs `act` on the call that the caller has a seat in. Answers null if they are free. */
+export async function withCurrentCall<T>(
+  services: Services,
+  {employeeId}: Caller,
+  act: (call: LockedCall) => Promise<T>,
+): Promise<T | null> {
+  const seat = await services.db.CallSeat.findByPk(employeeId, {raw: true});
+  return (
+    seat &&
+    services.db.transaction(async transaction =>
+      act(await lockCall(services, seat.callId, transaction)),
+    )
+  );
+}
+
 export function snapshotOf({record, seats}: LockedCall): CallSnapshot {
   return {
     ...record.toJSON(),

@@ -6,9 +6,10 @@ import {findColleagues} from '../employees/findColleagues';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
-import {acceptCall, checkCall} from './actions';
-import {takenBy} from './seats';
-import {saveCall} from './transitions';
+import {checkCall} from './actions';
+import {withCurrentCall} from './lockCall';
+import {ringingSeatOf, seatOfPhone, takenBy} from './seats';
+import {connectCall, saveCall} from './transitions';
 
 type Invite = ClientEventData<'call.invite'>;
 
@@ -58,7 +59,7 @@ async function startRinging(
     {callId, companyId, employeeId: calleeId, expiresAt: ringsUntil},
   ].sort((a, b) => a.employeeId.localeCompare(b.employeeId));
 
-  await db.sequelize.transaction(async transaction => {
+  await db.transaction(async transaction => {
     const record = await db.CallRecord.create(
       {id: callId, companyId, callerId, calleeId, state: 'ringing', startedAt},
       {transaction},
@@ -74,16 +75,19 @@ async function settleClash(
   connection: Connection,
   {callId, calleeId}: Invite,
 ): Promise<void> {
-  const {CallRecord, CallSeat} = services.db;
-  if (await CallRecord.findByPk(callId)) {
+  if (await services.db.CallRecord.findByPk(callId)) {
     return checkCall(services, connection, callId);
   }
-  const ownSeat = await CallSeat.findByPk(connection.caller.employeeId);
-  const ownCall = ownSeat && (await CallRecord.findByPk(ownSeat.callId));
-  if (ownCall?.state === 'ringing' && ownCall.callerId === calleeId) {
-    return acceptCall(services, connection, ownCall.id);
+  const standing = await withCurrentCall(services, connection.caller, async call => {
+    const ringingSeat = ringingSeatOf(call, connection);
+    if (ringingSeat && call.record.callerId === calleeId) {
+      await connectCall(services, call, ringingSeat, connection);
+      return 'connected';
+    }
+    return ringingSeat || seatOfPhone(call, connection) ? 'on_this_phone' : 'on_another_phone';
+  });
+  if (standing !== 'connected') {
+    const reason = standing === 'on_another_phone' ? standing : undefined;
+    connection.send({type: 'call.state', data: {callId, state: 'busy', reason}});
   }
-  const isOnAnotherPhone = ownSeat?.sessionId && ownSeat.sessionId !== connection.caller.sessionId;
-  const reason = isOnAnotherPhone ? 'on_another_phone' : undefined;
-  connection.send({type: 'call.state', data: {callId, state: 'busy', reason}});
 }

@@ -1,26 +1,13 @@
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
-import {type LockedCall, lockCall, snapshotOf} from './lockCall';
+import {snapshotOf, withCurrentCall} from './lockCall';
 import {reconnectDeadline, seatOfPhone, takenBy} from './seats';
 import {showCall} from './switchboard';
 import {saveCall} from './transitions';
 
-async function withCurrentCall(
-  services: Services,
-  {caller}: Connection,
-  act: (call: LockedCall) => Promise<void>,
-): Promise<void> {
-  const seat = await services.db.CallSeat.findByPk(caller.employeeId, {raw: true});
-  if (seat) {
-    await services.db.sequelize.transaction(async transaction =>
-      act(await lockCall(services, seat.callId, transaction)),
-    );
-  }
-}
-
 /** Gives a phone its call back, on whichever node it has reached, or rings it if it is being called. */
-export function rejoinCall(services: Services, connection: Connection): Promise<void> {
-  return withCurrentCall(services, connection, async call => {
+export async function rejoinCall(services: Services, connection: Connection): Promise<void> {
+  await withCurrentCall(services, connection.caller, async call => {
     showCall(services.hub, connection, snapshotOf(call), {hasAsked: true});
     const seat = seatOfPhone(call, connection);
     if (seat) {
@@ -31,8 +18,8 @@ export function rejoinCall(services: Services, connection: Connection): Promise<
 }
 
 /** Keeps the seat for a while. A socket that a newer one has replaced closes unnoticed. */
-export function awaitReconnect(services: Services, connection: Connection): Promise<void> {
-  return withCurrentCall(services, connection, async call => {
+export async function awaitReconnect(services: Services, connection: Connection): Promise<void> {
+  await withCurrentCall(services, connection.caller, async call => {
     const seat = call.seats.find(each => each.connectionId === connection.id);
     if (seat) {
       const away = {connectionId: null, expiresAt: reconnectDeadline(services)};

@@ -43,7 +43,7 @@ export async function sweepCalls(services: Services): Promise<void> {
 }
 
 async function endIfLapsed(services: Services, callId: string, now: number): Promise<void> {
-  await services.db.sequelize.transaction(async transaction => {
+  await services.db.transaction(async transaction => {
     const call = await lockCall(services, callId, transaction);
     const lapsed = call.seats.filter(seat => seat.expiresAt.getTime() <= now);
     if (lapsed.length > 0) {

@@ -3,7 +3,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {AUDIBLE_PEER} from '@earshot/protocol';
 
 import type {Connection} from '../socket/connection';
-import type {Hub, Signal} from '../socket/hub';
+import type {Hub} from '../socket/hub';
 import {type CallView, viewOf} from './callView';
 import type {CallSnapshot} from './lockCall';
 import {routeAudio} from './relay';
@@ -13,6 +13,8 @@ interface Told {
   revision: number;
   view: CallView;
 }
+
+const CALL_CHANGED = 'call.changed';
 
 const lastTold = new WeakMap<Connection, Told>();
 
@@ -45,20 +47,25 @@ export function showCall(
   }
 }
 
-/** A call is no news to the phones that it is not on and never rang on, such as the caller's others. */
+/** A call in progress is no news to a phone that it never rang on, such as the caller's other one. */
 function concerns(connection: Connection, call: CallSnapshot): boolean {
-  const isOver = call.seats.length === 0;
   return (
-    isOver || viewOf(call, connection.caller).isOnThisPhone || !!toldAbout(connection, call.id)
+    viewOf(call, connection.caller).isOnThisPhone ||
+    call.seats.length === 0 ||
+    toldAbout(connection, call.id) !== undefined
   );
 }
 
-/** Makes this node follow changes to calls, and gives the means to tell every node of one. */
-export function switchboardOf(hub: Hub): Signal<CallSnapshot> {
-  return hub.defineSignal<CallSnapshot>('call.changed', (companyId, call) => {
+export function followCallChanges(hub: Hub): void {
+  hub.defineSignal<CallSnapshot>(CALL_CHANGED, (companyId, call) => {
     [call.callerId, call.calleeId]
       .flatMap(employeeId => hub.connectionsOf(companyId, employeeId))
       .filter(connection => concerns(connection, call))
       .forEach(connection => showCall(hub, connection, call));
   });
+}
+
+/** Reaches both people's phones, on every node. */
+export function announceCall(hub: Hub, call: CallSnapshot): void {
+  hub.signal(call.companyId, CALL_CHANGED, call);
 }

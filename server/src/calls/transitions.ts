@@ -1,30 +1,37 @@
-import {randomInt} from 'node:crypto';
-
 import {type CallEndReason, SECOND_MS} from '@earshot/protocol';
 
+import {afterCommit} from '../db/transaction';
+import {postMissedCall} from '../messages/postMissedCall';
 import type {Services} from '../services';
+import type {Connection} from '../socket/connection';
+import {newStreamId} from '../socket/streamId';
 import {type LockedCall, snapshotOf} from './lockCall';
-import {postMissedCall} from './missedCall';
-import {switchboardOf} from './switchboard';
+import type {CallSeatRow} from './models';
+import {takenBy} from './seats';
+import {announceCall} from './switchboard';
 
 // The whole state machine:
 //   ringing → connected → ended
 //   ringing → declined or missed
-
-const MAX_STREAM_ID = 2 ** 31 - 1;
 
 /** Stores the record, and tells the phones once the transaction has committed. */
 export async function saveCall({hub}: Services, call: LockedCall): Promise<void> {
   const {record, transaction} = call;
   await record.set({revision: record.revision + 1}).save({transaction});
   const snapshot = snapshotOf(call);
-  transaction.afterCommit(() => switchboardOf(hub)(record.companyId, snapshot));
+  afterCommit(transaction, () => announceCall(hub, snapshot));
 }
 
-export async function connectCall(services: Services, call: LockedCall): Promise<void> {
+export async function connectCall(
+  services: Services,
+  call: LockedCall,
+  ringingSeat: CallSeatRow,
+  answeredOn: Connection,
+): Promise<void> {
+  await ringingSeat.update(takenBy(services, answeredOn), {transaction: call.transaction});
   call.record.set({
     state: 'connected',
-    streamId: randomInt(1, MAX_STREAM_ID),
+    streamId: newStreamId(),
     connectedAt: new Date(services.clock.now()),
   });
   await saveCall(services, call);
@@ -44,7 +51,8 @@ export async function finishCall(
   const {record, transaction} = call;
   if (record.state === 'ringing') {
     record.set({state: 'missed', endReason});
-    await postMissedCall(services, record, transaction);
+    const {id: callId, companyId, callerId, calleeId} = record;
+    await postMissedCall(services, {callId, companyId, callerId, calleeId}, transaction);
     await freeSeats(services, call);
   } else if (record.state === 'connected') {
     const durationS = Math.round((services.clock.now() - Number(record.connectedAt)) / SECOND_MS);

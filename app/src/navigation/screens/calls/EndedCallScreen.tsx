@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {EndedCall} from '../../../calls/callMachine';
+import {OUTCOME_WORDS} from '../../../calls/outcomes';
+import {Text} from '../../../components/text/Text';
+import {useSession} from '../../../contexts/SessionContext';
+import {stopwatch} from '../../../format/time';
+import {useAttempt} from '../../../hooks/useAttempt';
+import {CallButton} from './components/CallButton';
+import {CallPage} from './components/CallPage';
+
+interface EndedCallScreenProps {
+  call: EndedCall;
+}
+
+export function EndedCallScreen({
+  call: {peerId, outcome, lastedMs},
+}: EndedCallScreenProps): ReactNode {
+  const {calls, messenger} = useSession();
+  const attempt = useAttempt();
+  const navigation = useNavigation();
+  const {title, advice} = OUTCOME_WORDS[outcome];
+
+  async function openChat(): Promise<void> {
+    navigation.navigate('Conversation', {conversationId: await messenger.openDirect(peerId)});
+    calls.minimise();
+  }
+
+  // Close takes the place of End, so a thumb that is a moment late does not call again.
+  return (
+    <CallPage
+      peerId={peerId}
+      controls={
+        <>
+          <CallButton label="Message" icon="chatbubble" onPress={() => attempt(openChat())} />
+          <CallButton
+            label="Call again"
+            icon="call"
+            look="pickUp"
+            onPress={() => calls.place(peerId)}
+          />
+          <CallButton label="Close" icon="close" onPress={calls.minimise} />
+        </>
+      }>
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="sheetTitle"
+        weight="regular"
+        color="onFill"
+        centered>
+        {title}
+      </Text>
+      {lastedMs !== null && (
+        <Text color="onFill" centered style={styles.detail}>
+          {stopwatch(lastedMs)}
+        </Text>
+      )}
+      {advice && (
+        <Text color="onFill" centered style={styles.detail}>
+          {advice}
+        </Text>
+      )}
+    </CallPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: {opacity: 0.82},
+});
