@@ -1,4 +1,6 @@
-import type {Employee} from '@earshot/protocol';
+import type {Employee, Presence} from '@earshot/protocol';
+
+import {type Time, timeAgo} from './time';
 
 /** "Crane operator · Quay 4" */
 export function jobAndTeam({jobTitle, team}: Pick<Employee, 'jobTitle' | 'team'>): string {
@@ -12,4 +14,15 @@ export function firstName(fullName: string): string {
 /** "18 members" */
 export function memberCount(count: number): string {
   return count === 1 ? '1 member' : `${count} members`;
+}
+
+/** "Online" or "Last seen 5 min ago", and nothing while this phone cannot know. */
+export function whereabouts(employee: Employee, presence: Presence | undefined, now: Time): string {
+  if (presence?.isOnline) {
+    return 'Online';
+  }
+  if (employee.status === 'invited') {
+    return 'Has not signed in yet';
+  }
+  return presence?.lastSeenAt ? `Last seen ${timeAgo(presence.lastSeenAt, now)}` : '';
 }

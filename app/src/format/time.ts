@@ -39,6 +39,12 @@ export function timeOrDay(time: Time, now: Time): string {
   return differenceInCalendarDays(now, time) <= 0 ? timeOfDay(time) : dayName(time, now);
 }
 
+/** ["Yesterday", "09:38"], without the day if it is today. */
+export function dayAndTime(time: Time, now: Time): string[] {
+  const isToday = differenceInCalendarDays(now, time) <= 0;
+  return isToday ? [timeOfDay(time)] : [dayName(time, now), timeOfDay(time)];
+}
+
 /** To end a sentence with: "just now", "42 min ago", "3 h ago" or "on 3 Dec". */
 export function timeAgo(time: Time, now: Time): string {
   const minutes = differenceInMinutes(now, time);

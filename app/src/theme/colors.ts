@@ -41,8 +41,12 @@ export const LIGHT = {
   creamGround: '#FCF2E3',
   conversationTop: '#EEF5FF',
   conversationBottom: '#ECE9FA',
+  /** Behind the message that a search found. */
+  highlight: '#F3CFE5',
   callTop: '#3A1030',
   callBottom: '#17181B',
+  callAccent: '#F08CC4',
+  callControl: '#3A3B3E',
 };
 
 export type Colors = typeof LIGHT;
@@ -81,6 +85,7 @@ export const DARK: Colors = {
   creamGround: '#211B12',
   conversationTop: '#12161F',
   conversationBottom: '#171422',
+  highlight: '#4A2039',
 };
 
 /** A colour that has a tint, to be drawn on it: badges, avatars and icon tiles. */

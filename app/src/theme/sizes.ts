@@ -11,3 +11,5 @@ export const SIZES = {
 };
 
 export const RADII = {input: 12, button: 16, card: 18, sheet: 28, round: 999};
+
+export const FLOATING_SHADOW = '0 2px 10px rgba(23, 24, 27, 0.08)';

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {usePresence} from '../../directory/usePresence';
+import {usePhotoUri} from '../../media/usePhotoUri';
 import {selectEmployee} from '../../redux/directorySlice';
 import {useAppSelector} from '../../redux/hooks';
 import {Avatar} from './Avatar';
@@ -13,6 +14,14 @@ interface PersonAvatarProps {
 
 export function PersonAvatar({employeeId, size, showsPresence}: PersonAvatarProps): ReactNode {
   const employee = useAppSelector(state => selectEmployee(state, employeeId));
+  const photoUri = usePhotoUri(employee?.photoKey ?? null);
   const presence = usePresence(showsPresence ? employeeId : null);
-  return <Avatar name={employee?.fullName ?? ''} size={size} isOnline={presence?.isOnline} />;
+  return (
+    <Avatar
+      name={employee?.fullName ?? ''}
+      photoUri={photoUri}
+      size={size}
+      isOnline={presence?.isOnline}
+    />
+  );
 }
