@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Me} from './accounts';
 import {type Instant, nameField, optionalLineField} from './fields';
 import {CODE_DIGITS} from './limits';
-import {countryField, phoneE164Field, toAsciiDigits} from './phoneNumber';
+import {countryField, phoneE164Field, readPhoneNumber, toAsciiDigits} from './phoneNumber';
 
 const MAX_TYPED_CHARACTERS = 64;
 
@@ -33,10 +33,11 @@ export const smsCodeField = typedCodeField(
 );
 
 /** Numbering plans change, so at sign-in the staff list judges any number of the right form. */
-const signInNumberField = z.union(
-  [phoneE164Field, z.string().regex(/^\+[1-9]\d{7,14}$/, {abort: true})],
-  'Enter a mobile number with its country code',
-);
+const signInNumberField = z
+  .string('Enter a mobile number')
+  .max(MAX_TYPED_CHARACTERS, 'This number is too long')
+  .transform(typed => readPhoneNumber(typed).phoneE164 ?? typed)
+  .pipe(z.e164('Enter a mobile number with its country code'));
 
 /**
  * `POST /auth/code`, answered by `CodeSent`. Refused with `unknown_company` (404), `not_invited`

@@ -47,7 +47,7 @@ async function textCode(services: Services, sms: PlannedSms, row: CodeRow): Prom
 export async function sendCode(services: Services, sms: PlannedSms): Promise<CodeSent> {
   const {db, clock} = services;
   const owner = {scope: sms.payer.id, phoneE164: sms.phoneE164};
-  const {row, isNew} = await db.sequelize.transaction(async transaction => {
+  const {row, isNew} = await db.transaction(async transaction => {
     await beginTry(services, owner, transaction);
     const [latest] = await findLiveCodes(services, owner, transaction);
     if (latest && resendWaitMs(services, latest) > 0) {
@@ -71,7 +71,7 @@ export async function redeemCode<T>(
 ): Promise<T> {
   const {db} = services;
   const typedHash = hashCode(services, owner, code);
-  const outcome = await db.sequelize.transaction(async transaction => {
+  const outcome = await db.transaction(async transaction => {
     const wrongSoFar = await beginTry(services, owner, transaction);
     const codes = await findLiveCodes(services, owner, transaction);
     if (!codes.some(({codeHash}) => codeHash && timingSafeEqual(codeHash, typedHash))) {

@@ -2,6 +2,7 @@ import type {Transaction} from 'sequelize';
 
 import type {Device, SessionEndReason} from '@earshot/protocol';
 
+import {afterCommit} from '../db/transaction';
 import {notFound} from '../refusal';
 import type {Services} from '../services';
 import type {Caller} from './caller';
@@ -44,7 +45,7 @@ export async function endSessions(
     {where: {...which, revokedAt: null}, returning: true, transaction},
   );
   const sessionIds = ended.map(session => session.id);
-  transaction.afterCommit(() => hub.endSessions(companyId, sessionIds, reason));
+  afterCommit(transaction, () => hub.endSessions(companyId, sessionIds, reason));
   return count;
 }
 
@@ -63,7 +64,7 @@ export function signOutOwnDevice(
   {companyId, employeeId}: Caller,
   id: string,
 ): Promise<void> {
-  return services.db.sequelize.transaction(transaction =>
+  return services.db.transaction(transaction =>
     revokeDevice(services, {companyId, employeeId, id}, transaction),
   );
 }

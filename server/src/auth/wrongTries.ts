@@ -9,7 +9,7 @@ import type {Services} from '../services';
 /** Codes, counts and locks belong to a number within one company, or within sign-ups. */
 export type CodeOwner = {scope: string; phoneE164: string};
 
-function lockedRefusal(lockedUntil: Date, now: number): Refusal {
+export function lockedRefusal(lockedUntil: Date, now: number): Refusal {
   const waitMs = lockedUntil.getTime() - now;
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   const wait = minutes === 1 ? '1 minute' : `${minutes} minutes`;
@@ -19,7 +19,7 @@ function lockedRefusal(lockedUntil: Date, now: number): Refusal {
   });
 }
 
-function wrongCodeRefusal(triesLeft: number, hasLiveCode: boolean): Refusal {
+export function wrongCodeRefusal(triesLeft: number, hasLiveCode: boolean): Refusal {
   const tries = triesLeft === 1 ? '1 try' : `${triesLeft} tries`;
   return hasLiveCode
     ? new Refusal(400, 'wrong_code', `That code is not right. ${tries} left.`, {triesLeft})

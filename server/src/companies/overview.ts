@@ -12,7 +12,7 @@ export async function describeCompany(services: Services, caller: Caller): Promi
   return {
     employees: await countStaff(services, caller),
     groups: await db.Conversation.count({where: {companyId, kind: 'business_group'}}),
-    channels: await db.Channel.count({where: {companyId, kind: 'channel'}}),
+    channels: await db.Channel.count({where: {companyId, kind: 'channel', conversationId: null}}),
     openDeletionRequests: await db.DeletionRequest.count({where: {companyId, erasedAt: null}}),
     invitations: {
       queued: await db.Invitation.count({where: {companyId, state: 'queued'}}),

@@ -17,7 +17,7 @@ export function withStaffLocked<T>(
   companyId: string,
   change: (transaction: Transaction) => Promise<T>,
 ): Promise<T> {
-  return services.db.sequelize.transaction(async transaction => {
+  return services.db.transaction(async transaction => {
     await lockStaff(services, companyId, transaction);
     return change(transaction);
   });

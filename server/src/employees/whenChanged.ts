@@ -1,9 +1,11 @@
 import type {Transaction} from 'sequelize';
 
+import {afterCommit} from '../db/transaction';
 import type {Services} from '../services';
+import {recordEmployeeChanges} from '../sync/directoryChanges';
 import type {EmployeeRow} from './models';
 
-/** Tells phones about employees who were added or changed. */
+/** Tells colleagues' phones, and their own, about employees who were added or changed. */
 export async function whenChanged(
   services: Services,
   companyId: string,
@@ -14,7 +16,8 @@ export async function whenChanged(
   if (ids.length === 0) {
     return;
   }
-  transaction.afterCommit(() =>
+  await recordEmployeeChanges(services, companyId, ids, transaction);
+  afterCommit(transaction, () =>
     services.hub.toEmployees(companyId, ids, {type: 'account.changed', data: {}}),
   );
 }

@@ -11,7 +11,7 @@ import {invitationText} from './wording';
 
 export const RETRY_WAITS_MS = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS, 30 * MINUTE_MS];
 /** If the node that took an invitation dies, another takes it after this long. */
-export const CLAIM_MS = 5 * MINUTE_MS;
+const CLAIM_MS = 5 * MINUTE_MS;
 const BATCH_SIZE = 20;
 const MAX_BATCHES_PER_SWEEP = 50;
 /** Well under the pool's size, since each may wait on the row of the server's budget. */
@@ -61,7 +61,7 @@ async function attempt(services: Services, invitation: DueInvitation): Promise<O
   const {company, phoneE164, failures} = invitation;
   const sms: PlannedSms = {kind: 'invitation', payer: company, phoneE164};
   try {
-    await db.sequelize.transaction(transaction => payForSms(services, sms, transaction));
+    await db.transaction(transaction => payForSms(services, sms, transaction));
   } catch (error) {
     if (error instanceof BudgetSpent) {
       return {state: 'queued', dueAt: endOfPeriod(clock.now(), DAY_MS)};
