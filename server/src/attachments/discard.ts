@@ -50,9 +50,7 @@ export function discardFilesOf(
 export async function sweepFiles(services: Services): Promise<void> {
   const {db, clock, files} = services;
   const isDue = (): {[Op.lte]: Date} => ({[Op.lte]: new Date(clock.now())});
-  await db.sequelize.transaction(transaction =>
-    discardWhere(services, {expiresAt: isDue()}, transaction),
-  );
+  await db.transaction(transaction => discardWhere(services, {expiresAt: isDue()}, transaction));
   // A row outlives its file, so a store that is down is asked again in the next sweep.
   for (const stray of await db.StrayFile.findAll({
     where: {removeAt: isDue()},
