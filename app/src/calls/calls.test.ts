@@ -1,12 +1,5 @@
 import {CALL_RECONNECT_MS, FRAME_MS, SECOND_MS} from '@earshot/protocol';
 
-import {type Phone, phoneOf} from '../../testing/phone';
-import {selectCall, selectIsCallLinkWeak} from '../redux/callSlice';
-import {selectIsOffline} from '../redux/connectionSlice';
-import {PROBE_TIMEOUT_MS} from '../socket/socket';
-import {levelOf} from '../voice/samples';
-import type {ConnectedCall} from './callMachine';
-import {HUNG_UP_SHOWN_MS} from './endedCalls';
 import {
   anaAndBen,
   anaRingingBen,
@@ -16,7 +9,14 @@ import {
   reaches,
   roundTrip,
   speak,
-} from './testing/phones';
+} from '../../testing/calls';
+import {type Phone, phoneOf} from '../../testing/phone';
+import {selectCall, selectIsCallLinkWeak} from '../redux/callSlice';
+import {selectIsOffline} from '../redux/connectionSlice';
+import {PROBE_TIMEOUT_MS} from '../socket/socket';
+import {levelOf} from '../voice/samples';
+import type {ConnectedCall} from './callMachine';
+import {HUNG_UP_SHOWN_MS} from './endedCalls';
 import {MAX_UNACKNOWLEDGED_MS} from './uplinkWindow';
 
 function seesPeer(phone: Phone, matches: (peer: ConnectedCall['peer']) => boolean) {

@@ -2,15 +2,15 @@ import {screen, userEvent} from '@testing-library/react-native';
 
 import {RING_TIMEOUT_MS} from '@earshot/protocol';
 
-import {phoneOf} from '../../../../testing/phone';
-import {renderApp} from '../../../../testing/renderApp';
 import {
   anaAndBen,
   anaRingingBen,
   anaTalkingToBen,
   callOn,
   reaches,
-} from '../../../calls/testing/phones';
+} from '../../../../testing/calls';
+import {phoneOf} from '../../../../testing/phone';
+import {renderApp} from '../../../../testing/renderApp';
 
 async function press(name: string | RegExp, role = 'button') {
   await userEvent.press(await screen.findByRole(role, {name}));

@@ -1,10 +1,10 @@
 import {FRAME_MS, FRAME_SAMPLES} from '@earshot/protocol';
 
-import {type Phone, phoneOf} from '../../../testing/phone';
-import {workplaceOf} from '../../../testing/realServer';
-import {selectCall} from '../../redux/callSlice';
-import {levelOf} from '../../voice/samples';
-import type {Call} from '../callMachine';
+import type {Call} from '../src/calls/callMachine';
+import {selectCall} from '../src/redux/callSlice';
+import {levelOf} from '../src/voice/samples';
+import {type Phone, phoneOf} from './phone';
+import {workplaceOf} from './realServer';
 
 export const callOn = (phone: Phone) => selectCall(phone.state);
 
