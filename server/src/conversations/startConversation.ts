@@ -57,7 +57,7 @@ export async function startConversation(
   }
   checkGroupSize(memberIds);
   await findColleagues(services, caller, memberIds);
-  const id = await services.db.sequelize.transaction(transaction =>
+  const id = await services.db.transaction(transaction =>
     title === null && furtherIds.length === 0
       ? ensureDirectChat(services, caller, otherId, transaction)
       : createGroupChat(services, caller, {title, memberIds}, transaction),

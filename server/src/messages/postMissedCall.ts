@@ -1,8 +1,8 @@
 import type {Transaction} from 'sequelize';
 
 import {ensureDirectChat} from '../conversations/startConversation';
+import {afterCommit} from '../db/transaction';
 import type {Services} from '../services';
-import {findMessages} from './access';
 import {type Post, storeMessages} from './storeMessages';
 
 interface MissedCall {
@@ -10,14 +10,6 @@ interface MissedCall {
   companyId: string;
   callerId: string;
   calleeId: string;
-}
-
-/** The message is read back first, because Sequelize runs its hook after a failed commit too. */
-async function announce(services: Services, call: MissedCall): Promise<void> {
-  const {callId, companyId, callerId, calleeId} = call;
-  for (const data of await findMessages(services, {companyId, employeeId: calleeId}, [callId])) {
-    services.hub.toEmployees(companyId, [callerId, calleeId], {type: 'message.new', data});
-  }
 }
 
 /** Puts "Missed call" in the two people's direct chat. It takes the call's id, so it is there once. */
@@ -39,7 +31,13 @@ export async function postMissedCall(
     },
   };
   const outcomeOf = await storeMessages(services, companyId, [post], transaction);
-  if (outcomeOf(post).is === 'stored') {
-    transaction.afterCommit(() => services.tasks.watch('messages', announce(services, call)));
+  const outcome = outcomeOf(post);
+  if (outcome.is === 'stored') {
+    afterCommit(transaction, () =>
+      services.hub.toEmployees(companyId, outcome.memberIds, {
+        type: 'message.new',
+        data: outcome.message,
+      }),
+    );
   }
 }

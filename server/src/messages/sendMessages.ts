@@ -53,7 +53,7 @@ export async function sendMessages(
   companyId: string,
   posts: SocketPost[],
 ): Promise<void> {
-  const outcomeOf = await services.db.sequelize.transaction(transaction =>
+  const outcomeOf = await services.db.transaction(transaction =>
     storeMessages(services, companyId, posts, transaction),
   );
   for (const post of posts) {

@@ -1,5 +1,6 @@
 import type {Transaction} from 'sequelize';
 
+import {afterCommit} from '../db/transaction';
 import type {Services} from '../services';
 
 /** Has these people's phones sync once the transaction has committed. */
@@ -9,7 +10,7 @@ export function askToSync(
   employeeIds: string[],
   transaction: Transaction,
 ): void {
-  transaction.afterCommit(() =>
+  afterCommit(transaction, () =>
     hub.toEmployees(companyId, [...new Set(employeeIds)], {type: 'sync.needed', data: {}}),
   );
 }

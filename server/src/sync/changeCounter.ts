@@ -31,7 +31,7 @@ export function inChangeOrder<T>(
   companyId: string,
   work: (seq: number, transaction: Transaction) => Promise<T>,
 ): Promise<T> {
-  return services.db.sequelize.transaction(async transaction =>
+  return services.db.transaction(async transaction =>
     work(await reserveSeqs(services, companyId, 1, transaction), transaction),
   );
 }

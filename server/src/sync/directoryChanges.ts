@@ -1,5 +1,6 @@
 import type {Transaction} from 'sequelize';
 
+import {afterCommit} from '../db/transaction';
 import type {Services} from '../services';
 import {reserveSeqs} from './changeCounter';
 import {directoryChangesBetween} from './directoryPage';
@@ -22,14 +23,13 @@ async function announce(services: Services, companyId: string, seq: number): Pro
   );
 }
 
-/** The change is read back first, because Sequelize runs the hook after a failed commit too. */
 export function announceDirectoryChange(
   services: Services,
   companyId: string,
   seq: number,
   transaction: Transaction,
 ): void {
-  transaction.afterCommit(() =>
+  afterCommit(transaction, () =>
     services.tasks.watch('directory', announce(services, companyId, seq)),
   );
 }
