@@ -19,6 +19,16 @@ describe('a code', () => {
     expect(answers.map(answer => answer.status).sort()).toEqual([200, 400, 400]);
   });
 
+  it('is drawn afresh each time', async () => {
+    const {anaAgain} = await companyWithAna(server);
+
+    await anaAgain.signIn();
+    await anaAgain.signIn();
+    await anaAgain.signIn();
+
+    expect(new Set(anaAgain.texts).size).toBeGreaterThan(1);
+  });
+
   it('is not stored in the clear', async () => {
     const {ida} = await companyInvitingIda(server);
 

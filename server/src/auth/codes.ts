@@ -1,9 +1,9 @@
-import {createHmac, hkdfSync, timingSafeEqual} from 'node:crypto';
+import {createHmac, timingSafeEqual} from 'node:crypto';
 import {Op, type Transaction} from 'sequelize';
 
 import {CODE_LIFETIME_MS, CODE_RESEND_WAIT_MS, type CodeSent, SECOND_MS} from '@earshot/protocol';
 
-import {KEY_BYTES} from '../encryption/cipher';
+import {deriveKey} from '../attachments/deriveKey';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import {type PlannedSms, payForSms, sendPaidSms} from '../sms/budget';
@@ -13,7 +13,7 @@ import {type CodeOwner, beginTry, recordWrongTry} from './wrongTries';
 
 /** Keyed, since whoever had a copy of the database could try all million plain hashes. */
 function hashCode({settings}: Services, {scope, phoneE164}: CodeOwner, code: string): Buffer {
-  const key = Buffer.from(hkdfSync('sha256', settings.masterKey, '', 'sms-codes', KEY_BYTES));
+  const key = deriveKey(settings.masterKey, 'sms-codes');
   return createHmac('sha256', key).update(`${scope}:${phoneE164}:${code}`).digest();
 }
 

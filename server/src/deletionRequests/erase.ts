@@ -2,7 +2,7 @@ import type {Transaction} from 'sequelize';
 
 import {recordAudit} from '../audit/recordAudit';
 import type {Caller} from '../auth/caller';
-import {withStaffLocked} from '../employees/lockStaff';
+import {whileAdministrator} from '../employees/lockStaff';
 import {closeAccount} from '../employees/staffNumbers';
 import {deactivate} from '../employees/standing';
 import {whenChanged} from '../employees/whenChanged';
@@ -26,6 +26,7 @@ async function erase(
   transaction: Transaction,
 ): Promise<void> {
   const employee = await services.db.Employee.findByPk(employeeId, {
+    lock: transaction.LOCK.NO_KEY_UPDATE,
     rejectOnEmpty: true,
     transaction,
   });
@@ -45,7 +46,7 @@ export function answerDeletionRequest(
 ): Promise<void> {
   const {db, clock} = services;
   const {companyId} = caller;
-  return withStaffLocked(services, companyId, async transaction => {
+  return whileAdministrator(services, caller, async transaction => {
     const request = await db.DeletionRequest.findOne({where: {id, companyId}, transaction});
     if (!request) {
       throw notFound('request');

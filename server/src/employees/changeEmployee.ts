@@ -7,7 +7,7 @@ import type {Caller} from '../auth/caller';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import {findManagedEmployee} from './findColleagues';
-import {withStaffLocked} from './lockStaff';
+import {whileAdministrator} from './lockStaff';
 import type {EmployeeRow} from './models';
 import {enterNumber} from './numberChange';
 import {readStaffNumber} from './staffNumbers';
@@ -75,7 +75,7 @@ export function changeEmployee(
   employeeId: string,
   change: EmployeeChange,
 ): Promise<Employee> {
-  return withStaffLocked(services, caller.companyId, async transaction => {
+  return whileAdministrator(services, caller, async transaction => {
     const employee = await findManagedEmployee(services, caller, employeeId, transaction);
     const actions = await applyChange(services, caller, employee, change, transaction);
     if (actions.length > 0) {

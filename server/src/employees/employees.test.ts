@@ -5,6 +5,8 @@ import {CLOSE_CODES, type Employee} from '@earshot/protocol';
 import {companyInvitingIda, companyWithAna} from '../../testing/accounts';
 import {type Person, addEmployee, companyOf, unusedPhoneNumber} from '../../testing/company';
 import {serverForThisFile} from '../../testing/serverForThisFile';
+import {authenticate} from '../auth/sessions';
+import {changeEmployee} from './changeEmployee';
 
 const server = await serverForThisFile();
 
@@ -91,6 +93,17 @@ describe('a number that passes to a new employee', () => {
 
     expect((await admin.post('/admin/employees', sam)).body.error.code).toBe('number_taken');
   });
+});
+
+it('keeps a name full of punctuation as it is', async () => {
+  const {admin, changeAna} = await companyWithAna(server);
+  const fullName = String.raw`A'isha "$1" $$ :id ? \ <b>`;
+
+  await changeAna({fullName});
+
+  expect(await namesAt(admin, `/admin/employees?search=${encodeURIComponent(fullName)}`)).toEqual([
+    fullName,
+  ]);
 });
 
 it('edits only the details that were sent', async () => {
@@ -190,6 +203,17 @@ describe.each([{role: 'employee'}, {status: 'deactivated'}])('the change %j', ch
 
     expect(answers.map(answer => answer.status).sort()).toEqual([200, 409]);
   });
+});
+
+it('does not let a request that was under way undo an administrator’s removal', async () => {
+  const {ana, changeAna} = await companyWithAna(server);
+  await changeAna({role: 'admin'});
+  const admittedAsAdmin = await authenticate(server.services, ana.token!);
+  await changeAna({role: 'employee'});
+
+  const comeback = changeEmployee(server.services, admittedAsAdmin, ana.id, {role: 'admin'});
+
+  await expect(comeback).rejects.toMatchObject({code: 'not_admin'});
 });
 
 it('saves nothing of a change that is partly refused', async () => {

@@ -25,7 +25,9 @@ const server = await serverForThisFile(
 const nodes = [server, {url: (await server.addNode()).url, sms: server.sms}];
 const anyone = new HttpClient(server.url);
 
+// The tests share the server's budget, so each gets a day of its own and an empty queue.
 beforeEach(async () => {
+  await server.services.db.Invitation.destroy({where: {}});
   await server.advance(0);
   server.clock.advance(DAY_MS);
 });
