@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
+import {WAVEFORM_BARS} from './attachments';
 import {FRAME_MS} from './audioFrame';
 import {type Instant, idField, nameField} from './fields';
 import {DAY_MS, MAX_TRANSMISSION_MS, SECOND_MS} from './limits';
-
-export * from './recording';
 
 export const MAX_CHANNEL_MEMBERS = 1000;
 export const MAX_TRANSMISSION_FRAMES = MAX_TRANSMISSION_MS / FRAME_MS;
@@ -13,7 +12,6 @@ export const FLOOR_SILENCE_MS = 4 * SECOND_MS;
 export const HISTORY_LIFETIME_MS = DAY_MS;
 export const TRANSMISSIONS_PER_PAGE = 30;
 export const MAX_MISSED_LISTED = 100;
-export const TRANSMISSION_BARS = 28;
 
 export interface PttChannel {
   id: string;
@@ -113,7 +111,7 @@ export const channelClientEvents = {
   /** The answer repeats `id`, so that a phone can tell which of its presses was answered. */
   'ptt.press': inChannel.extend({id: idField.optional(), isEmergency: z.boolean().default(false)}),
   'ptt.release': inChannel.extend({
-    waveform: z.array(z.int().min(0).max(100)).max(TRANSMISSION_BARS).default([]),
+    waveform: z.array(z.int().min(0).max(100)).max(WAVEFORM_BARS).default([]),
   }),
   /** The phone has played all of a transmission. */
   'ptt.played': z.object({transmissionId: idField, wasLive: z.boolean()}),

@@ -1,0 +1,119 @@
+import {FLOOR_SILENCE_MS, type Floor, type HeldFloor, type PttChannel} from '@earshot/protocol';
+
+import type {Caller} from '../auth/caller';
+import {queryRows} from '../db/queryRows';
+import type {Services} from '../services';
+
+export interface VersionedFloor {
+  floor: Floor;
+  /** Goes up at each change, so that news from two nodes can be put in order. */
+  version: number;
+}
+
+export interface FloorChange
+  extends VersionedFloor, Pick<PttChannel, 'companyId' | 'name' | 'kind' | 'memberIds'> {}
+
+/** SQL for a `Floor`, from `floors f`. */
+export const FLOOR_JSON = `CASE WHEN f.speaker_id IS NULL
+  THEN json_build_object('channelId', f.channel_id, 'speakerId', NULL, 'streamId', NULL)
+  ELSE json_build_object('channelId', f.channel_id, 'speakerId', f.speaker_id,
+    'streamId', f.stream_id, 'transmissionId', f.transmission_id, 'isEmergency', f.is_emergency)
+  END`;
+
+// Never behind the clock, so it goes on rising if the database falls back to an older copy.
+const NEXT_VERSION = `version = greatest(f.version + 1, extract(epoch FROM $now::timestamptz) * 1000)`;
+
+// A change brings back whom to tell, so that a press costs one round trip to the database.
+const RETURNING_CHANGE = `RETURNING ${FLOOR_JSON} AS floor, f.version::float8,
+  c.company_id AS "companyId", c.name, c.kind,
+  to_json(ARRAY(SELECT employee_id FROM channel_members WHERE channel_id = c.id)) AS "memberIds"`;
+
+const FREE_FLOORS = `UPDATE floors f
+  SET ${NEXT_VERSION}, speaker_id = NULL, stream_id = NULL, transmission_id = NULL,
+    is_emergency = NULL, expires_at = NULL
+  FROM channels c WHERE c.id = f.channel_id`;
+
+/** Answers null unless the caller is a member. */
+export async function findFloor(
+  {db}: Services,
+  {employeeId}: Caller,
+  channelId: string,
+): Promise<VersionedFloor | null> {
+  const [row] = await queryRows<VersionedFloor>(
+    db,
+    `SELECT ${FLOOR_JSON} AS floor, f.version::float8
+     FROM floors f JOIN current_channel_members m USING (channel_id)
+     WHERE f.channel_id = $channelId AND m.employee_id = $employeeId`,
+    {channelId, employeeId},
+  );
+  return row ?? null;
+}
+
+/**
+ * The one statement that decides who speaks, on any number of nodes. Answers null if the floor is
+ * taken or the speaker is not a member. An emergency outranks anything but another emergency.
+ */
+export async function takeFloor(
+  {db, clock}: Services,
+  floor: HeldFloor,
+): Promise<FloorChange | null> {
+  const now = new Date(clock.now());
+  const expiresAt = new Date(clock.now() + FLOOR_SILENCE_MS);
+  const [row] = await queryRows<FloorChange>(
+    db,
+    `UPDATE floors f
+     SET ${NEXT_VERSION}, speaker_id = $speakerId, stream_id = $streamId,
+       transmission_id = $transmissionId, is_emergency = $isEmergency, expires_at = $expiresAt
+     FROM channels c
+     WHERE c.id = f.channel_id AND f.channel_id = $channelId
+       AND (f.speaker_id IS NULL OR f.expires_at <= $now OR ($isEmergency AND NOT f.is_emergency))
+       AND EXISTS (
+         SELECT FROM current_channel_members
+         WHERE channel_id = $channelId AND employee_id = $speakerId)
+     ${RETURNING_CHANGE}`,
+    {...floor, now, expiresAt},
+  );
+  return row ?? null;
+}
+
+/** Answers null if the floor has passed to someone else meanwhile. */
+export async function freeFloor(
+  {db, clock}: Services,
+  {channelId, transmissionId}: HeldFloor,
+): Promise<FloorChange | null> {
+  const [row] = await queryRows<FloorChange>(
+    db,
+    `${FREE_FLOORS} AND f.channel_id = $channelId AND f.transmission_id = $transmissionId
+     ${RETURNING_CHANGE}`,
+    {channelId, transmissionId, now: new Date(clock.now())},
+  );
+  return row ?? null;
+}
+
+export async function renewLeases(
+  {db}: Services,
+  leases: {floor: HeldFloor; deadline: number}[],
+): Promise<void> {
+  const bind = {
+    ids: leases.map(lease => lease.floor.transmissionId),
+    deadlines: leases.map(lease => new Date(lease.deadline)),
+  };
+  await db.sequelize.query(
+    `UPDATE floors f SET expires_at = lease.deadline
+     FROM unnest($ids::uuid[], $deadlines::timestamptz[]) AS lease (id, deadline)
+     WHERE f.speaker_id IS NOT NULL AND f.transmission_id = lease.id`,
+    {bind},
+  );
+}
+
+/** Frees the floors whose holder's node has died, or could not reach the database to let go. */
+export function freeExpiredFloors({db, clock}: Services): Promise<FloorChange[]> {
+  return queryRows<FloorChange>(
+    db,
+    `${FREE_FLOORS} AND f.channel_id IN (
+       SELECT channel_id FROM floors WHERE speaker_id IS NOT NULL AND expires_at <= $now
+       FOR UPDATE SKIP LOCKED)
+     ${RETURNING_CHANGE}`,
+    {now: new Date(clock.now())},
+  );
+}
