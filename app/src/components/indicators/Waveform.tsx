@@ -11,13 +11,15 @@ interface WaveformProps {
   levels: readonly number[];
   height: number;
   color: ColorName;
-  /** From 0 to 1. The bars beyond it are grey. */
+  /** From 0 to 1. The bars beyond it are faint. */
   progress?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Waveform({levels, height, color, progress = 1, style}: WaveformProps): ReactNode {
   const colors = useColors();
+  const passed = {backgroundColor: colors[color]};
+  const ahead = color === 'onFill' ? {...passed, opacity: 0.4} : {backgroundColor: colors.border};
   return (
     <View aria-hidden style={[styles.bars, {height}, style]}>
       {levels.map((level, index) => (
@@ -25,10 +27,8 @@ export function Waveform({levels, height, color, progress = 1, style}: WaveformP
           key={index}
           style={[
             styles.bar,
-            {
-              height: level * height,
-              backgroundColor: index < progress * levels.length ? colors[color] : colors.border,
-            },
+            {height: level * height},
+            index < progress * levels.length ? passed : ahead,
           ]}
         />
       ))}

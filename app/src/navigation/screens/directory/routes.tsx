@@ -1,3 +1,6 @@
+import {Stack} from '../../signedInStack';
+import {ProfileScreen} from './ProfileScreen';
+
 export type DirectoryRoutes = {Profile: {employeeId: string}};
 
-export const directoryScreens = <></>;
+export const directoryScreens = <Stack.Screen name="Profile" component={ProfileScreen} />;

@@ -1,0 +1,216 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+
+import {DAY_MS, DELETE_WINDOW_MS, MAX_TEXT_CHARACTERS, MINUTE_MS} from '@earshot/protocol';
+
+import {
+  directChat,
+  fillIn,
+  groupChat,
+  hold,
+  idOf,
+  openChat,
+  press,
+  received,
+  say,
+  sendText,
+} from '../../../../testing/chatScreens';
+import type {Phone} from '../../../../testing/phone';
+import {timeOfDay} from '../../../format/time';
+import {selectChat} from '../../../redux/chatsSlice';
+
+const lastMessageOn = (phone: Phone, chatId: string) =>
+  selectChat(phone.state, chatId)!.lastMessage!;
+
+function tickTurnsRead(phone: Phone, chatId: string): Promise<void> {
+  return phone.until(state => selectChat(state, chatId)?.lastMessage?.tick === 'read');
+}
+
+/** Ana is looking at a text that she has sent, and that Ben's phone has stored. */
+async function deliveredText(text: string) {
+  const chat = await directChat('Morning');
+  await say(chat.ana, chat.chatId, text);
+  await openChat(chat.ana, 'Ben Okoro');
+  await screen.findByLabelText('Delivered');
+  return chat;
+}
+
+describe('sending', () => {
+  it('acceptance check 3: a text arrives, and its tick moves from sent to delivered to read', async () => {
+    const {ana, ben, chatId} = await directChat('Morning');
+    ben.services.network.set({isConnected: false});
+    await openChat(ana, 'Ben Okoro');
+
+    await sendText('Berth 2 is clear');
+    expect(await screen.findByLabelText('Sent')).toBeOnTheScreen();
+
+    ben.services.network.set({isConnected: true});
+    expect(await screen.findByLabelText('Delivered')).toBeOnTheScreen();
+
+    screen.unmount();
+    await openChat(ben, 'Ana Costa');
+    expect(await screen.findByText('Berth 2 is clear')).toBeOnTheScreen();
+    await tickTurnsRead(ana, chatId);
+
+    screen.unmount();
+    await openChat(ana, 'Ben Okoro');
+    expect(await screen.findByLabelText('Read')).toBeOnTheScreen();
+  });
+
+  it('acceptance check 5: two messages sent in airplane mode arrive once, in order', async () => {
+    const {ana, ben} = await directChat('Morning');
+    await openChat(ana, 'Ben Okoro');
+    ana.services.network.set({isConnected: false});
+    await sendText('Step one');
+    await sendText('Step two');
+    expect(screen.getAllByLabelText('Sending')).toHaveLength(2);
+
+    ana.services.network.set({isConnected: true});
+
+    screen.unmount();
+    await openChat(ben, 'Ana Costa');
+    await screen.findByText('Step two');
+    const shown = screen.getAllByText(/^Step/).map(text => text.props.children);
+    expect(shown).toEqual(['Step one', 'Step two']);
+  });
+
+  it('sends a message that failed after a day offline when Retry is pressed', async () => {
+    const {ana} = await directChat('Morning');
+    await openChat(ana, 'Ben Okoro');
+    ana.services.network.set({isConnected: false});
+    await sendText('Late news');
+    ana.services.clock.advance(DAY_MS + MINUTE_MS);
+    await screen.findByText('Not sent');
+    ana.services.network.set({isConnected: true});
+
+    await press('Retry');
+
+    expect(await screen.findByLabelText('Delivered')).toBeOnTheScreen();
+  });
+
+  it('says how much of a text is too long, and will not send it', async () => {
+    await openChat((await directChat('Morning')).ana, 'Ben Okoro');
+
+    await fillIn('Message', '👷🏽'.repeat(MAX_TEXT_CHARACTERS + 2));
+
+    expect(screen.getByText(/limited to 4,000 characters. Remove 2/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+  });
+
+  it('keeps a draft when the chat is left', async () => {
+    await openChat((await directChat('Morning')).ana, 'Ben Okoro');
+    await fillIn('Message', 'Half a thought');
+
+    await press('Back');
+
+    await press(/Draft/);
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  });
+
+  it('closes the composer and the call button once the colleague is deactivated', async () => {
+    const {ana, ben, admin} = await directChat('Morning');
+    await openChat(ana, 'Ben Okoro');
+
+    await admin.patch(`/admin/employees/${idOf(ben)}`, {status: 'deactivated'});
+
+    expect(await screen.findByText(/no longer on Earshot/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^(Message|Call)$/)).toBeNull();
+  });
+});
+
+describe('reading', () => {
+  it('marks what arrived in a pocket as read when the app returns to the front', async () => {
+    const {ana, ben, chatId} = await directChat('Morning');
+    await openChat(ana, 'Ben Okoro');
+    ana.services.foreground.set(false);
+    await say(ben, chatId, 'Are you there?');
+    await screen.findByText('Are you there?');
+
+    ana.services.foreground.set(true);
+
+    await waitFor(() => expect(lastMessageOn(ben, chatId).tick).toBe('read'));
+  });
+
+  it('names the sender once above a run of messages in a group', async () => {
+    const {ana, ben, chatId} = await groupChat();
+    await say(ben, chatId, 'Crane 3 is down');
+    await received(ana, chatId, await say(ben, chatId, 'Use crane 4'));
+
+    await openChat(ana, 'Night shift');
+
+    await screen.findByText('Use crane 4');
+    expect(screen.getAllByText('Ben Okoro')).toHaveLength(1);
+  });
+
+  it('dials a number that is tapped', async () => {
+    await openChat((await directChat('Ring the gate on 020 7946 0123')).ana, 'Ben Okoro');
+
+    await press('020 7946 0123', 'link');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+442079460123');
+  });
+
+  it('copies the text of a message that is held', async () => {
+    const {ana} = await directChat('Seal 48213');
+    await openChat(ana, 'Ben Okoro');
+    await hold('Seal 48213');
+
+    await press('Copy');
+
+    expect(ana.services.clipboard.copied).toEqual(['Seal 48213']);
+  });
+});
+
+describe('the delivery report', () => {
+  it('acceptance check 4: has a row for each recipient, with times or "pending"', async () => {
+    const {ana, ben, cleo, chatId, server} = await groupChat();
+    cleo.services.network.set({isConnected: false});
+    const messageId = await say(ana, chatId, 'Muster at six');
+    await received(ben, chatId, messageId);
+    await ben.session.messenger.markRead([messageId]);
+    await new Promise(stored =>
+      ben.session.socket.on('receipt.ack', ack => ack.state === 'read' && stored(ack)),
+    );
+    await openChat(ana, 'Night shift');
+
+    await hold('Muster at six');
+
+    const time = timeOfDay(server.clock.now());
+    const rows = await screen.findAllByRole('listitem');
+    expect(rows).toHaveLength(2);
+    expect(rows[0]).toHaveAccessibleName('Cleo Park, delivered pending, read pending');
+    expect(rows[1]).toHaveAccessibleName(`Ben Okoro, delivered ${time}, read ${time}`);
+  });
+
+  it('says that it needs a connection', async () => {
+    const {ana} = await deliveredText('Gate 2');
+    ana.services.network.set({isConnected: false});
+
+    await hold('Gate 2');
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
+  it('deletes a message for everyone, after asking', async () => {
+    await deliveredText('Wrong chat');
+    await hold('Wrong chat');
+    await press('Delete for everyone');
+    await screen.findByRole('heading', {name: 'Delete this message?'});
+
+    await press('Delete for everyone');
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+    expect(screen.queryByText('Wrong chat')).toBeNull();
+  });
+
+  it('stops offering to delete after an hour', async () => {
+    const {ana} = await deliveredText('Old news');
+    ana.services.network.set({isConnected: false});
+    ana.services.clock.advance(DELETE_WINDOW_MS + 1);
+
+    await hold('Old news');
+
+    await screen.findByRole('heading', {name: 'Delivery report'});
+    expect(screen.queryByRole('button', {name: 'Delete for everyone'})).toBeNull();
+  });
+});

@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {Tappable} from '../../../../components/buttons/Tappable';
+import {Text} from '../../../../components/text/Text';
+import {SIZES} from '../../../../theme/sizes';
+import {useColors} from '../../../../theme/useColors';
+import type {OlderMessagesLoader} from '../useOlderMessages';
+
+interface OlderMessagesProps extends OlderMessagesLoader {
+  exist: boolean;
+}
+
+/** The top of the list. It has one height in every state, so that the messages under it hold still. */
+export function OlderMessages({exist, load, isLoading, error}: OlderMessagesProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.top}>
+      {exist && isLoading && (
+        <ActivityIndicator aria-label="Loading earlier messages" color={colors.slate} />
+      )}
+      {exist && !isLoading && (
+        <Tappable onPress={load} style={styles.top}>
+          <Text variant="label" color="accent" numberOfLines={1} centered>
+            {error ? `${error} · Retry` : 'Show earlier messages'}
+          </Text>
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {height: SIZES.target, justifyContent: 'center'},
+});

@@ -1,0 +1,118 @@
+import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
+import {type ReactNode, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {type NativeScrollEvent, StyleSheet} from 'react-native';
+
+import {useSession} from '../../../../contexts/SessionContext';
+import type {Chat, Thread} from '../../../../messenger/types';
+import {type TimelineRow, UNREAD_LINE_KEY, timelineOf} from '../timeline';
+import {useOlderMessages} from '../useOlderMessages';
+import {useOnSend} from '../useOnSend';
+import {useReadReceipts} from '../useReadReceipts';
+import {DayLine} from './DayLine';
+import {JumpToLatest} from './JumpToLatest';
+import {MessageRow} from './MessageRow';
+import {OlderMessages} from './OlderMessages';
+import {UnreadLine} from './UnreadLine';
+
+/** Within this share of a screen from the end, the list follows new messages. */
+const FOLLOW_SCREENS = 0.25;
+/** The next page is fetched this far ahead, so that it is in place before it is reached. */
+const PREFETCH_SCREENS = 1;
+
+interface TimelineProps {
+  chat: Chat;
+  thread: Thread;
+  foundId?: string;
+  onHold(messageId: string): void;
+}
+
+function isAwayFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return below > layoutMeasurement.height * FOLLOW_SCREENS;
+}
+
+export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactNode {
+  const {messenger, inBackground} = useSession();
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const rows = useMemo(() => timelineOf(thread), [thread]);
+  const older = useOlderMessages(chat.id);
+  const onRowsShown = useReadReceipts();
+  const [isAway, setIsAway] = useState(false);
+  // The row to open at, or null for the end. A new one starts the list afresh.
+  const [startKey, setStartKey] = useState<string | null>(foundId ?? UNREAD_LINE_KEY);
+  const startIndex = rows.findIndex(row => row.key === startKey);
+  const isGroup = chat.kind !== 'direct';
+
+  async function showLatest(): Promise<void> {
+    if (thread.hasNewer) {
+      await messenger.threads.showLatest(chat.id);
+      setStartKey(null);
+    } else {
+      list.current?.scrollToEnd({animated: true});
+    }
+  }
+
+  useOnSend(chat, () => inBackground(showLatest()));
+  // FlashList reports only when other positions come into view, not when other rows fill them.
+  useEffect(() => list.current?.recomputeViewableItems(), [rows]);
+
+  const renderRow = useCallback<ListRenderItem<TimelineRow>>(
+    ({item: row}) => {
+      switch (row.type) {
+        case 'day':
+          return <DayLine day={row.day} />;
+        case 'unread':
+          return <UnreadLine />;
+        case 'message':
+          return (
+            <MessageRow
+              message={row.message}
+              startsRun={row.startsRun}
+              isGroup={isGroup}
+              isFound={row.key === foundId}
+              onHold={() => onHold(row.key)}
+            />
+          );
+      }
+    },
+    [isGroup, foundId, onHold],
+  );
+
+  return (
+    <>
+      <FlashList
+        key={startKey}
+        ref={list}
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => (row.type === 'message' ? row.message.kind : row.type)}
+        renderItem={renderRow}
+        initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: thread.hasNewer ? undefined : FOLLOW_SCREENS,
+        }}
+        ListHeaderComponent={<OlderMessages exist={thread.hasOlder} {...older} />}
+        onStartReached={thread.hasOlder ? older.load : undefined}
+        onStartReachedThreshold={PREFETCH_SCREENS}
+        onEndReached={() => thread.hasNewer && inBackground(messenger.threads.loadNewer(chat.id))}
+        onEndReachedThreshold={PREFETCH_SCREENS}
+        onViewableItemsChanged={onRowsShown}
+        onScroll={event => setIsAway(isAwayFromEnd(event.nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {(isAway || thread.hasNewer) && (
+        <JumpToLatest unreadCount={chat.unreadCount} onPress={() => inBackground(showLatest())} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: 10},
+});
