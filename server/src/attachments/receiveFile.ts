@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import type {Transaction} from 'sequelize';
 
 import {DAY_MS, FILE_TOO_LARGE, MAX_THUMBNAIL_BYTES} from '@earshot/protocol';
 
+import {queryRows} from '../db/queryRows';
 import {Refusal, notFound} from '../refusal';
 import type {Services} from '../services';
 import type {AttachmentRow} from './models';
@@ -17,20 +17,10 @@ interface Upload {
 }
 
 /** A part is written once, and never after the attachment was sent. */
-async function findAwaiting(
-  {db}: Services,
-  {id, part}: FileAddress,
-  transaction?: Transaction,
-): Promise<AttachmentRow> {
-  const attachment = await db.Attachment.findByPk(id, {lock: Boolean(transaction), transaction});
-  if (!attachment) {
-    throw notFound('attachment');
-  }
-  if (!attachment.expiresAt || (part === 'content' ? attachment.storageKey : attachment.thumbKey)) {
-    throw new Refusal(409, 'already_uploaded', 'This file has already been uploaded');
-  }
-  return attachment;
-}
+const TAKE_FILE = {
+  content: 'SET storage_key = $storageKey WHERE storage_key IS NULL',
+  thumbnail: 'SET thumb_key = $storageKey, thumb_bytes = $sizeBytes WHERE thumb_key IS NULL',
+};
 
 function contentSize(attachment: AttachmentRow, {lengthBytes}: Upload): number {
   checkDeclaredSize(lengthBytes ?? attachment.sizeBytes, attachment.sizeBytes);
@@ -47,16 +37,18 @@ function thumbnailSize({lengthBytes}: Upload): number {
   return lengthBytes;
 }
 
-function attach(services: Services, address: FileAddress, file: SealedFile): Promise<void> {
-  const {storageKey, sizeBytes} = file;
-  return services.db.transaction(async transaction => {
-    const attachment = await findAwaiting(services, address, transaction);
-    await attachment.update(
-      address.part === 'content' ? {storageKey} : {thumbKey: storageKey, thumbBytes: sizeBytes},
-      {transaction},
-    );
-    await services.db.StrayFile.destroy({where: {storageKey}, transaction});
-  });
+async function attach({db}: Services, {id, part}: FileAddress, file: SealedFile): Promise<void> {
+  const attached = await queryRows(
+    db,
+    `WITH attached AS (
+       UPDATE attachments ${TAKE_FILE[part]} AND id = $id AND expires_at IS NOT NULL RETURNING id
+     )
+     DELETE FROM stray_files USING attached WHERE storage_key = $storageKey RETURNING id`,
+    {...file, id},
+  );
+  if (attached.length === 0) {
+    throw new Refusal(409, 'already_uploaded', 'This file has already been uploaded');
+  }
 }
 
 /**
@@ -69,7 +61,10 @@ export async function receiveFile(
   upload: Upload,
 ): Promise<void> {
   const {db, clock} = services;
-  const attachment = await findAwaiting(services, address);
+  const attachment = await db.Attachment.findByPk(address.id);
+  if (!attachment) {
+    throw notFound('attachment');
+  }
   const file: SealedFile = {
     companyId: attachment.companyId,
     storageKey: randomUUID(),

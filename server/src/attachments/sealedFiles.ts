@@ -2,10 +2,10 @@ import {Readable} from 'node:stream';
 
 import {FILE_TOO_LARGE, MAX_ATTACHMENT_BYTES} from '@earshot/protocol';
 
+import {deriveKey} from '../encryption/deriveKey';
 import type {ByteRange} from '../gateways/fileStore';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
-import {deriveKey} from './deriveKey';
 import {type Bytes, sealSegments, sealedRange, sealedSize, unsealSegments} from './segments';
 
 export interface SealedFile {
@@ -79,16 +79,16 @@ export async function writeSealed(
   }
 }
 
+/** The stored file is open for as long as `consume` runs. */
 export async function readSealed(
   services: Services,
   file: SealedFile,
   range: ByteRange,
-): Promise<Bytes> {
+  consume: (content: Bytes) => Promise<void>,
+): Promise<void> {
   const fileKey = await keyOf(services, file);
-  try {
-    const sealed = await services.files.read(file.storageKey, sealedRange(range, file.sizeBytes));
-    return unsealSegments(fileKey, sealed, range);
-  } catch (error) {
-    throw storageFailed(services, error);
-  }
+  const sealed = await services.files
+    .read(file.storageKey, sealedRange(range, file.sizeBytes))
+    .catch(error => Promise.reject(storageFailed(services, error)));
+  await consume(unsealSegments(fileKey, sealed, range)).finally(() => sealed.destroy());
 }

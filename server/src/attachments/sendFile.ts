@@ -38,7 +38,8 @@ async function findDownload({db, keys}: Services, {id, part}: FileAddress): Prom
 /** Null means the whole file, which HTTP allows in answer to several ranges or a malformed one. */
 function askedRange(req: Request, res: Response, sizeBytes: number): ByteRange | null {
   const ranges = req.range(sizeBytes, {combine: true});
-  if (ranges === -1) {
+  // Express also calls it unsatisfiable to ask for more last bytes than the file has.
+  if (ranges === -1 && !req.get('Range')?.startsWith('bytes=-')) {
     res.set('Content-Range', `bytes */${sizeBytes}`);
     throw new Refusal(416, 'out_of_range', 'The file has no such part');
   }
@@ -50,9 +51,21 @@ function askedRange(req: Request, res: Response, sizeBytes: number): ByteRange |
 
 function ignoreHangUp(error: NodeJS.ErrnoException): void {
   // A phone that cancels a download is no fault.
-  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE' && error.code !== 'ERR_STREAM_UNABLE_TO_PIPE') {
     throw error;
   }
+}
+
+function withHeaders(res: Response, file: Download, range: ByteRange | null): Response {
+  if (range) {
+    res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+  }
+  return res.attachment(file.fileName).set({
+    'Accept-Ranges': 'bytes',
+    'Content-Length': range ? range.end - range.start + 1 : file.sizeBytes,
+    'Content-Security-Policy': "sandbox; default-src 'none'",
+    'Content-Type': INERT_MIME.test(file.mime) ? file.mime : UNKNOWN_MIME,
+  });
 }
 
 export async function sendFile(
@@ -62,19 +75,12 @@ export async function sendFile(
   res: Response,
 ): Promise<void> {
   const file = await findDownload(services, address);
-  const asked = askedRange(req, res, file.sizeBytes);
-  const {start, end} = asked ?? {start: 0, end: file.sizeBytes - 1};
-  const hasBody = req.method === 'GET' && file.sizeBytes > 0;
-  const body = hasBody ? await readSealed(services, file, {start, end}) : [];
-
-  if (asked) {
-    res.status(206).set('Content-Range', `bytes ${start}-${end}/${file.sizeBytes}`);
+  const range = askedRange(req, res, file.sizeBytes);
+  if (req.method === 'HEAD' || file.sizeBytes === 0) {
+    withHeaders(res, file, range).end();
+    return;
   }
-  res.attachment(file.fileName).set({
-    'Accept-Ranges': 'bytes',
-    'Content-Length': end - start + 1,
-    'Content-Security-Policy': "sandbox; default-src 'none'",
-    'Content-Type': INERT_MIME.test(file.mime) ? file.mime : UNKNOWN_MIME,
-  });
-  await pipeline(body, res).catch(ignoreHangUp);
+  await readSealed(services, file, range ?? {start: 0, end: file.sizeBytes - 1}, content =>
+    pipeline(content, withHeaders(res, file, range)).catch(ignoreHangUp),
+  );
 }

@@ -3,9 +3,9 @@ import {z} from 'zod';
 
 import {SIGNED_URL_LIFETIME_MS, idField} from '@earshot/protocol';
 
+import {deriveKey} from '../encryption/deriveKey';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
-import {deriveKey} from './deriveKey';
 
 type Method = 'GET' | 'PUT';
 

@@ -3,7 +3,7 @@ import {Op, type Transaction} from 'sequelize';
 
 import {CODE_LIFETIME_MS, CODE_RESEND_WAIT_MS, type CodeSent, SECOND_MS} from '@earshot/protocol';
 
-import {deriveKey} from '../attachments/deriveKey';
+import {deriveKey} from '../encryption/deriveKey';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import {type PlannedSms, payForSms, sendPaidSms} from '../sms/budget';

@@ -31,6 +31,8 @@ export function createS3FileStore(settings: S3Settings): FileStore {
     // Not every S3 server reads trailing checksums, and each stored segment carries a tag anyway.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Whoever called logs a failure. With no logger the SDK also prints it to the console.
+    logger: {debug() {}, info() {}, warn() {}, error() {}},
     requestHandler: {
       connectionTimeout: CONNECT_TIMEOUT_MS,
       socketTimeout: SILENCE_TIMEOUT_MS,

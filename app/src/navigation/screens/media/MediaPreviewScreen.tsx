@@ -1,8 +1,8 @@
 import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
 import {type ReactNode, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 
+import {AboveKeyboard} from '../../../components/layout/AboveKeyboard';
 import {StackPage} from '../../../components/layout/StackPage';
 import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
 import {useSession} from '../../../contexts/SessionContext';
@@ -45,7 +45,7 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
 
   return (
     <StackPage title="Preview" subtitle={`To ${chatTitle}`} ground="backdrop">
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.page}>
+      <AboveKeyboard>
         <ScrollView contentContainerStyle={styles.drafts} keyboardShouldPersistTaps="handled">
           {drafts.map(draft => (
             <DraftCard
@@ -62,7 +62,7 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
           isBusy={send.isBusy}
           onSend={send.run}
         />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {leaving && (
         <ConfirmSheet
           title="Discard this message?"
@@ -77,6 +77,5 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
 }
 
 const styles = StyleSheet.create({
-  page: {flex: 1},
   drafts: {flexGrow: 1, gap: 12, paddingHorizontal: 12, paddingVertical: 6},
 });

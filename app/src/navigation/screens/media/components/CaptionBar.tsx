@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {FieldError} from '../../../../components/input/FieldError';
 import {RADII, SIZES} from '../../../../theme/sizes';
@@ -18,9 +17,8 @@ interface CaptionBarProps {
 
 export function CaptionBar({caption, onChange, error, isBusy, onSend}: CaptionBarProps): ReactNode {
   const colors = useColors();
-  const {bottom} = useSafeAreaInsets();
   return (
-    <View style={[styles.foot, {marginBottom: bottom}]}>
+    <View style={styles.foot}>
       <FieldError message={error} />
       <View style={[styles.bar, {backgroundColor: colors.card}]}>
         <TextInput
