@@ -51,6 +51,11 @@ export class Phone {
     });
   }
 
+  /** Resolves once a sign-in, sign-out or wipe that is under way has finished. */
+  settled(): Promise<void> {
+    return this.runtime.account['turns'].waitForUnlock();
+  }
+
   async kill(): Promise<void> {
     running.delete(this);
     await this.runtime.account.close();
@@ -76,6 +81,7 @@ function failRequestsWhileOffline({runtime, services}: Phone): void {
 export async function startPhone(services: FakeServices): Promise<Phone> {
   const phone = new Phone(services);
   await phone.until(state => state.account.phase !== 'starting');
+  await phone.settled();
   return phone;
 }
 
