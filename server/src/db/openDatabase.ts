@@ -1,8 +1,9 @@
 import pg from 'pg';
-import {Sequelize, type Transaction} from 'sequelize';
+import {ConnectionError, Sequelize, type Transaction} from 'sequelize';
 
 import {SECOND_MS} from '@earshot/protocol';
 
+import {SetupProblem} from '../setupProblem';
 import {migrate} from './migrate';
 import {type Models, defineModels} from './models';
 import {runTransaction} from './transaction';
@@ -30,7 +31,9 @@ export async function openDatabase(url: string): Promise<Db> {
     await migrate(sequelize);
   } catch (error) {
     await sequelize.close();
-    throw error;
+    throw error instanceof ConnectionError
+      ? new SetupProblem(`PostgreSQL did not accept DATABASE_URL: ${error.message || error.name}.`)
+      : error;
   }
   return {
     sequelize,
