@@ -1,0 +1,127 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
+
+import type {ChannelTarget, MemberChannel, TransmissionRef} from '@earshot/protocol';
+
+import {fetchChannels, fetchTransmissions, openChannel} from '../apis/channels';
+import {
+  audienceChanged,
+  channelChanged,
+  channelRemoved,
+  channelsLoadFailed,
+  channelsLoaded,
+  floorChanged,
+  heardCountChanged,
+  historyLoaded,
+  liveStateLost,
+  noLongerMissed,
+  selectChannel,
+  selectChannelsById,
+  transmissionStored,
+} from '../redux/channelsSlice';
+import type {SessionCore} from '../session/sessionCore';
+import {readRecord, writeRecord} from '../storage/records';
+
+const RECORD_NAME = 'channels';
+
+function latestUnheardEmergency({floor, missed}: MemberChannel): TransmissionRef[] {
+  const unheard = floor.speakerId === null ? missed : [...missed, floor];
+  return unheard.filter(each => each.isEmergency).slice(-1);
+}
+
+/** Keeps the store's channels and histories as the server has them. */
+export class ChannelFeed {
+  private readonly eventsDuringFetches = new Set<UnknownAction[]>();
+  private readonly refreshes = new Mutex();
+
+  constructor(
+    private readonly core: SessionCore,
+    private readonly onUnheardEmergency: (emergency: TransmissionRef) => void,
+  ) {
+    const {socket, store, employeeId} = core;
+    socket.on('session.ready', () => core.inBackground(this.refresh()));
+    socket.on('down', () => this.apply(liveStateLost()));
+    socket.on('ptt.floor', floor => this.apply(floorChanged(floor)));
+    socket.on('ptt.audience', audience => this.apply(audienceChanged(audience)));
+    socket.on('ptt.noted', noted => this.apply(noLongerMissed(noted)));
+    socket.on('ptt.heard', heard => this.apply(heardCountChanged(heard)));
+    socket.on('ptt.stored', transmission =>
+      this.apply(transmissionStored({transmission, isOwn: transmission.speakerId === employeeId})),
+    );
+    socket.on('channel.changed', channel => {
+      const isNew = !selectChannel(store.getState(), channel.id);
+      this.apply(channelChanged(channel));
+      core.inBackground(isNew ? this.refresh() : this.save());
+    });
+    socket.on('channel.removed', ({channelId}) => this.remove(channelId));
+    socket.on('error', ({event, code, channelId}) => {
+      if (event === 'ptt.join' && code === 'not_found' && channelId) {
+        this.remove(channelId);
+      }
+    });
+  }
+
+  /** Shows the list as it was last fetched, until there is a connection. */
+  async restore(): Promise<void> {
+    const channels = await readRecord<MemberChannel[]>(this.core.db, RECORD_NAME);
+    if (channels) {
+      this.core.store.dispatch(channelsLoaded(channels));
+      this.core.store.dispatch(liveStateLost());
+    }
+  }
+
+  async refresh(): Promise<void> {
+    const {http, store} = this.core;
+    try {
+      await this.refreshes.runExclusive(() =>
+        this.applyFetched(fetchChannels(http).then(channelsLoaded)),
+      );
+    } catch (error) {
+      store.dispatch(channelsLoadFailed());
+      throw error;
+    }
+    this.channels.flatMap(latestUnheardEmergency).forEach(this.onUnheardEmergency);
+    await this.save();
+  }
+
+  async open(target: ChannelTarget): Promise<string> {
+    const channel = await openChannel(this.core.http, target);
+    this.apply(channelChanged(channel));
+    return channel.id;
+  }
+
+  loadHistory(channelId: string, before?: string): Promise<void> {
+    const fetching = fetchTransmissions(this.core.http, channelId, before);
+    return this.applyFetched(fetching.then(page => historyLoaded({...page, channelId, before})));
+  }
+
+  private get channels(): MemberChannel[] {
+    return Object.values(selectChannelsById(this.core.store.getState()));
+  }
+
+  private apply(event: UnknownAction): void {
+    this.eventsDuringFetches.forEach(events => events.push(event));
+    this.core.store.dispatch(event);
+  }
+
+  /** An answer may be older than events that overtook it, so those are applied again on top. */
+  private async applyFetched(fetching: Promise<UnknownAction>): Promise<void> {
+    const events: UnknownAction[] = [];
+    this.eventsDuringFetches.add(events);
+    try {
+      this.core.store.dispatch(await fetching);
+      events.forEach(event => this.core.store.dispatch(event));
+    } finally {
+      this.eventsDuringFetches.delete(events);
+    }
+  }
+
+  private remove(channelId: string): void {
+    this.apply(channelRemoved(channelId));
+    this.core.inBackground(this.save());
+  }
+
+  private save(): Promise<void> {
+    return writeRecord(this.core.db, RECORD_NAME, this.channels);
+  }
+}
