@@ -17,6 +17,7 @@ const TONES = {
   tenSecondsLeft: [[1050, 60], [REST, 70], [1050, 60]],
   ended: [[990, 50], [660, 80]],
   emergency: [[1400, 160], [950, 160], [1400, 160], [950, 160]],
+  hailed: [[660, 90], [880, 90], [1100, 160]],
   callBusy: [[425, 400], [REST, 300], [425, 400], [REST, 300], [425, 400]],
   callEnded: [[520, 140], [REST, 40], [390, 220]],
 } satisfies Record<string, Note[]>;

@@ -1,6 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 
-import {RING_TIMEOUT_MS} from '@earshot/protocol';
+import {RING_TIMEOUT_MS, SECOND_MS} from '@earshot/protocol';
 
 import {
   anaAndBen,
@@ -58,9 +58,9 @@ it('counts the time once the call is accepted', async () => {
   await press('Accept');
   await screen.findByText('0:00');
 
-  ben.services.clock.advance(7000);
+  ben.services.clock.advance(SECOND_MS);
 
-  expect(await screen.findByText('0:07')).toBeOnTheScreen();
+  expect(await screen.findByText('0:01')).toBeOnTheScreen();
 });
 
 it('moves the call to the loudspeaker', async () => {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -7,7 +6,7 @@ import {OUTCOME_WORDS} from '../../../calls/outcomes';
 import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../contexts/SessionContext';
 import {stopwatch} from '../../../format/time';
-import {useAttempt} from '../../../hooks/useAttempt';
+import {useOpenDirectChat} from '../directory/useOpenDirectChat';
 import {CallButton} from './components/CallButton';
 import {CallPage} from './components/CallPage';
 
@@ -18,13 +17,12 @@ interface EndedCallScreenProps {
 export function EndedCallScreen({
   call: {peerId, outcome, lastedMs},
 }: EndedCallScreenProps): ReactNode {
-  const {calls, messenger} = useSession();
-  const attempt = useAttempt();
-  const navigation = useNavigation();
+  const {calls} = useSession();
+  const openDirectChat = useOpenDirectChat();
   const {title, advice} = OUTCOME_WORDS[outcome];
 
-  async function openChat(): Promise<void> {
-    navigation.navigate('Conversation', {conversationId: await messenger.openDirect(peerId)});
+  function openChat(): void {
+    openDirectChat(peerId);
     calls.minimise();
   }
 
@@ -34,7 +32,7 @@ export function EndedCallScreen({
       peerId={peerId}
       controls={
         <>
-          <CallButton label="Message" icon="chatbubble" onPress={() => attempt(openChat())} />
+          <CallButton label="Message" icon="chatbubble" onPress={openChat} />
           <CallButton
             label="Call again"
             icon="call"
