@@ -30,12 +30,8 @@ export class CallStream {
         'call.ack',
         ack => ack.streamId === streamId && this.window.acknowledge(ack.sequence),
       ),
-      // What was on its way went down with the link, and will never be acknowledged.
-      socket.on('down', () => {
-        this.window = new UplinkWindow();
-        this.stopPlayer();
-      }),
-      // The server drops what a new socket sends before it has been given the call back.
+      socket.on('down', () => this.stopPlayer()),
+      // The call has been given back to a new socket. Nothing sent before will be acknowledged.
       socket.on('call.state', () => (this.window = new UplinkWindow())),
     ];
   }

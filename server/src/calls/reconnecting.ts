@@ -8,7 +8,7 @@ import {saveCall} from './transitions';
 /** Gives a phone its call back, on whichever node it has reached, or rings it if it is being called. */
 export async function rejoinCall(services: Services, connection: Connection): Promise<void> {
   await withCurrentCall(services, connection.caller, async call => {
-    showCall(services.hub, connection, snapshotOf(call), {hasAsked: true});
+    showCall(services.hub, connection, snapshotOf(call));
     const seat = seatOfPhone(call, connection);
     if (seat) {
       await seat.update(takenBy(services, connection), {transaction: call.transaction});

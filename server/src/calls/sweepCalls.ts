@@ -5,6 +5,8 @@ import {lockCall} from './lockCall';
 import {finishCall} from './transitions';
 
 export const SWEEP_INTERVAL_MS = SECOND_MS;
+/** So that clearing up after a crashed node cannot hold back this node's own renewals. */
+const MAX_ENDED_PER_SWEEP = 200;
 
 // A seat that is locked is being changed, and waiting for it could deadlock with that change.
 const RENEW_SEATS = `
@@ -37,7 +39,8 @@ export async function sweepCalls(services: Services): Promise<void> {
   const lapsed = seats.filter(
     seat => seat.expiresAt.getTime() <= now && !sessionsHere.has(seat.sessionId),
   );
-  for (const callId of new Set(lapsed.map(seat => seat.callId))) {
+  const callIds = [...new Set(lapsed.map(seat => seat.callId))];
+  for (const callId of callIds.slice(0, MAX_ENDED_PER_SWEEP)) {
     await endIfLapsed(services, callId, now);
   }
 }
