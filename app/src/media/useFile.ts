@@ -21,7 +21,8 @@ export function useFile(file: MediaFile | null, sizeBytes = 0): ShownFile {
   const uri = state.phase === 'downloaded' ? state.uri : found;
 
   const mayDownload = useAppSelector(selectMayDownloadUnasked);
-  const isWanted = mayDownload && !uri && sizeBytes <= MAX_UNASKED_DOWNLOAD_BYTES;
+  const isMissing = !uri && state.phase !== 'removed';
+  const isWanted = isMissing && mayDownload && sizeBytes <= MAX_UNASKED_DOWNLOAD_BYTES;
   const queue = useEffectEvent(() => (file ? media.downloads.queue(file) : undefined));
   useEffect(() => (isWanted ? queue() : undefined), [isWanted, path]);
 
