@@ -9,6 +9,7 @@ import {useSession} from '../../../../contexts/SessionContext';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
+import {useOpenWalkieTalkie} from '../../walkieTalkie/useOpenWalkieTalkie';
 import {useOpenDirectChat} from '../useOpenDirectChat';
 
 /** A narrower screen, or larger text, gets two rows of two. */
@@ -23,6 +24,7 @@ export function ProfileActions({employeeId}: ProfileActionsProps): ReactNode {
   const {calls} = useSession();
   const attempt = useAttempt();
   const openChat = useOpenDirectChat();
+  const openWalkieTalkie = useOpenWalkieTalkie();
   const backgroundColor = useColors().card;
   const {width, fontScale} = useWindowDimensions();
   const flexBasis = width / fontScale < FOUR_ABREAST_WIDTH ? '40%' : '20%';
@@ -34,6 +36,7 @@ export function ProfileActions({employeeId}: ProfileActionsProps): ReactNode {
   const actions: {label: string; icon: IconName; onPress(): void}[] = [
     {label: 'Message', icon: 'chatbubble', onPress: () => openChat(employeeId)},
     {label: 'Call', icon: 'call', onPress: () => attempt(calls.place(employeeId))},
+    {label: 'Walkie-talkie', icon: 'radio', onPress: () => openWalkieTalkie({employeeId})},
     {label: 'Show on map', icon: 'location', onPress: showOnMap},
   ];
   return (
