@@ -8,6 +8,7 @@ import {selectPlaying} from '../../../../redux/talkSlice';
 import {SIZES} from '../../../../theme/sizes';
 import {selectTalkMode, selectTalkOn} from '../../../../walkieTalkie/talkMode';
 import {ClearStatus} from './ClearStatus';
+import {HeardSheet} from './HeardSheet';
 import {OnAirStatus} from './OnAirStatus';
 import {SpeakerStatus} from './SpeakerStatus';
 import {StatusLines} from './StatusLines';
