@@ -53,7 +53,10 @@ export function createChatActions(core: SessionCore, chats: ChatStore, sync: Syn
       );
       return id;
     },
-    saveDraft: (id, text) => chats.change(id, db => writeDraft(db, id, text)),
+    async saveDraft(id, text) {
+      await writeDraft(core.db, id, text);
+      await chats.showRows([id]);
+    },
     async createGroup(title, otherIds) {
       checkGroupSize([employeeId, ...otherIds]);
       const group = await startConversation(http, {title, memberIds: otherIds});

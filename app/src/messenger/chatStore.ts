@@ -58,17 +58,26 @@ export class ChatStore {
   }
 
   /** Reads these chats, and their open threads, into the store. */
-  async show(conversationIds: string[]): Promise<void> {
+  show(conversationIds: string[]): Promise<void> {
+    return this.read(conversationIds, conversationIds);
+  }
+
+  /** The same for a change that touches no message, such as a draft's. */
+  showRows(conversationIds: string[]): Promise<void> {
+    return this.read(conversationIds, []);
+  }
+
+  private async read(conversationIds: string[], threadIds: string[]): Promise<void> {
     const {db, employeeId, store} = this.core;
     if (conversationIds.length === 0) {
       return;
     }
     await db.transaction(async transaction => {
-      const chats = await readChats(transaction, conversationIds, employeeId);
-      store.dispatch(chatsRead({conversationIds, chats}));
-      for (const id of conversationIds) {
+      for (const id of threadIds) {
         await this.threads.refresh(id, transaction);
       }
+      const chats = await readChats(transaction, conversationIds, employeeId);
+      store.dispatch(chatsRead({conversationIds, chats}));
     });
     this.events.emit('changed', conversationIds);
   }

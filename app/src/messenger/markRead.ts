@@ -27,5 +27,5 @@ export async function markRead(
       await moveReadMark(transaction, conversationId, seq);
     }
   });
-  await chats.show([...latestSeqs.keys()]);
+  await chats.showRows([...latestSeqs.keys()]);
 }

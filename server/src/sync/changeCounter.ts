@@ -4,22 +4,28 @@ import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
 
 /**
+ * The counter never falls behind the clock. So a database that has lost its last commits, in a
+ * failover say, does not give out places again that phones already hold.
+ */
+const SEQS_A_MILLISECOND = 100;
+
+/**
  * Takes the next `count` places in the company's order of changes, and answers with the first.
  * The counter stays locked until the commit. So places follow commit order, which is what a sync
  * cursor relies on, and whatever a transaction reads after this no other writer can be changing.
  */
 export async function reserveSeqs(
-  {db}: Services,
+  {db, clock}: Services,
   companyId: string,
   count: number,
   transaction: Transaction,
 ): Promise<number> {
   const [counter] = await queryRows<{lastSeq: string}>(
     db,
-    `INSERT INTO change_counters AS counter VALUES ($companyId, $count)
-     ON CONFLICT (company_id) DO UPDATE SET last_seq = counter.last_seq + $count
+    `INSERT INTO change_counters AS counter VALUES ($companyId, $floor::bigint + $count)
+     ON CONFLICT (company_id) DO UPDATE SET last_seq = greatest(counter.last_seq, $floor) + $count
      RETURNING last_seq AS "lastSeq"`,
-    {companyId, count},
+    {companyId, count, floor: Math.floor(clock.now()) * SEQS_A_MILLISECOND},
     transaction,
   );
   return Number(counter?.lastSeq) - count + 1;
@@ -34,14 +40,4 @@ export function inChangeOrder<T>(
   return services.db.transaction(async transaction =>
     work(await reserveSeqs(services, companyId, 1, transaction), transaction),
   );
-}
-
-/** Every change up to this place has been committed. */
-export async function latestSeq({db}: Services, companyId: string): Promise<number> {
-  const [counter] = await queryRows<{lastSeq: number}>(
-    db,
-    'SELECT last_seq::float8 AS "lastSeq" FROM change_counters WHERE company_id = $companyId',
-    {companyId},
-  );
-  return counter?.lastSeq ?? 0;
 }

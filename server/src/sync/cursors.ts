@@ -1,6 +1,16 @@
 import {UNKNOWN_CURSOR} from '@earshot/protocol';
 
+import {queryRows} from '../db/queryRows';
 import {Refusal} from '../refusal';
+import type {Services} from '../services';
+
+/** How far a company's changes have got. */
+export interface Head {
+  /** Every change up to this place has been committed. */
+  seq: number;
+  /** PostgreSQL's own id for the counters' table. Restoring a dump changes it, which voids cursors. */
+  epoch: string;
+}
 
 export interface SyncCursor {
   /** The phone has every change up to this place, or will once its first sync is over. */
@@ -15,27 +25,37 @@ export interface DirectoryCursor {
   employeeId?: string;
 }
 
-const SYNC_CURSOR = /^(\d{1,15})(?:\.(\d{1,15}))?$/;
-const DIRECTORY_CURSOR = /^(\d{1,15})(?:\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
+const SYNC_CURSOR = /^(\d+)\.(\d{1,16})(?:\.(\d{1,16}))?$/;
+const DIRECTORY_CURSOR = /^(\d+)\.(\d{1,16})(?:\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
 
-function partsOf(cursor: string, format: RegExp, latestSeq: number): [seq: number, rest?: string] {
-  const [, seq, rest] = format.exec(cursor) ?? [];
-  if (seq === undefined || Number(seq) > latestSeq) {
+export async function readHead({db}: Services, companyId: string): Promise<Head> {
+  const [head] = await queryRows<{seq: string | null; epoch: number}>(
+    db,
+    `SELECT (SELECT last_seq FROM change_counters WHERE company_id = $companyId) AS seq,
+            'change_counters'::regclass::oid AS epoch`,
+    {companyId},
+  );
+  return {seq: Number(head?.seq ?? 0), epoch: String(head?.epoch)};
+}
+
+function partsOf(cursor: string, format: RegExp, head: Head): [seq: number, rest?: string] {
+  const [, epoch, seq, rest] = format.exec(cursor) ?? [];
+  if (epoch !== head.epoch || Number(seq) > head.seq) {
     throw new Refusal(400, UNKNOWN_CURSOR, 'This server did not give that cursor. Start afresh.');
   }
   return [Number(seq), rest];
 }
 
-export function writeCursor(seq: number, rest?: number | string): string {
-  return rest === undefined ? `${seq}` : `${seq}.${rest}`;
+export function writeCursor({epoch}: Head, seq: number, rest?: number | string): string {
+  return rest === undefined ? `${epoch}.${seq}` : `${epoch}.${seq}.${rest}`;
 }
 
-export function readSyncCursor(cursor: string, latestSeq: number): SyncCursor {
-  const [seq, beforeSeq] = partsOf(cursor, SYNC_CURSOR, latestSeq);
+export function readSyncCursor(cursor: string, head: Head): SyncCursor {
+  const [seq, beforeSeq] = partsOf(cursor, SYNC_CURSOR, head);
   return {seq, beforeSeq: beforeSeq === undefined ? undefined : Number(beforeSeq)};
 }
 
-export function readDirectoryCursor(cursor: string, latestSeq: number): DirectoryCursor {
-  const [seq, employeeId] = partsOf(cursor, DIRECTORY_CURSOR, latestSeq);
+export function readDirectoryCursor(cursor: string, head: Head): DirectoryCursor {
+  const [seq, employeeId] = partsOf(cursor, DIRECTORY_CURSOR, head);
   return {seq, employeeId};
 }

@@ -1,6 +1,6 @@
 import type {Attributes} from 'sequelize';
 
-import type {DirectoryEmployee, DirectoryPage} from '@earshot/protocol';
+import type {DirectoryChanges, DirectoryEmployee, DirectoryPage} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
 import {queryRows} from '../db/queryRows';
@@ -8,8 +8,7 @@ import type {EmployeeRow} from '../employees/models';
 import {toEmployee} from '../employees/toEmployee';
 import {listChangedGroups} from '../groups/access';
 import type {Services} from '../services';
-import {latestSeq} from './changeCounter';
-import {type DirectoryCursor, readDirectoryCursor, writeCursor} from './cursors';
+import {type DirectoryCursor, readDirectoryCursor, readHead, writeCursor} from './cursors';
 
 export const DIRECTORY_PAGE_EMPLOYEES = 1000;
 const AFTER_EVERY_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
@@ -27,7 +26,7 @@ export async function directoryChangesBetween(
   companyId: string,
   {seq: afterSeq, employeeId: afterId = AFTER_EVERY_ID}: DirectoryCursor,
   untilSeq: number,
-): Promise<DirectoryPage> {
+): Promise<DirectoryChanges & {end: DirectoryCursor}> {
   const rows = await queryRows<ChangedEmployee>(
     services.db,
     `SELECT id, company_id AS "companyId", phone_e164 AS "phoneE164", full_name AS "fullName",
@@ -44,8 +43,7 @@ export async function directoryChangesBetween(
   return {
     employees: rows.map(toDirectoryEmployee),
     groups: await listChangedGroups(services, {companyId, afterSeq, untilSeq: endSeq}),
-    cursor: writeCursor(endSeq, stoppedAt?.id),
-    hasMore: stoppedAt !== undefined,
+    end: {seq: endSeq, employeeId: stoppedAt?.id},
   };
 }
 
@@ -54,7 +52,12 @@ export async function directoryPage(
   {companyId}: Caller,
   cursor?: string,
 ): Promise<DirectoryPage> {
-  const latest = await latestSeq(services, companyId);
-  const after = cursor ? readDirectoryCursor(cursor, latest) : BEFORE_EVERY_CHANGE;
-  return directoryChangesBetween(services, companyId, after, latest);
+  const head = await readHead(services, companyId);
+  const after = cursor ? readDirectoryCursor(cursor, head) : BEFORE_EVERY_CHANGE;
+  const {end, ...changes} = await directoryChangesBetween(services, companyId, after, head.seq);
+  return {
+    ...changes,
+    cursor: writeCursor(head, end.seq, end.employeeId),
+    hasMore: end.employeeId !== undefined,
+  };
 }

@@ -1,4 +1,4 @@
-import {HISTORY_PAGE_MESSAGES, type SyncPage} from '@earshot/protocol';
+import type {SyncPage} from '@earshot/protocol';
 
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
@@ -60,42 +60,6 @@ export async function listChangedMessages(
     {...range, limit: SYNC_PAGE_MESSAGES},
   );
   return firstPageOf(changes);
-}
-
-/**
- * How far back a first sync goes in each conversation that it does not bring whole: to the start of
- * the latest page, or to the oldest undelivered message. What lies between comes too, so that the
- * phone's history has no holes.
- */
-export function findHistoryStarts(
-  {db}: Services,
-  range: {employeeId: string; untilSeq: number},
-): Promise<SyncPage['historyStarts']> {
-  return queryRows(
-    db,
-    `SELECT start.conversation_id AS "conversationId", start.id AS "messageId", start.seq::float8
-     FROM conversation_members member,
-     LATERAL (
-       SELECT seq FROM messages WHERE conversation_id = member.conversation_id AND seq <= $untilSeq
-       ORDER BY seq DESC OFFSET $offset LIMIT 1
-     ) latest_page,
-     LATERAL (
-       SELECT id, conversation_id, seq FROM messages message
-       WHERE conversation_id = member.conversation_id AND seq > member.joined_seq
-         AND seq <= latest_page.seq
-         AND (seq = latest_page.seq OR sender_id <> $employeeId AND (
-           SELECT delivered_at FROM receipts
-           WHERE message_id = message.id AND employee_id = $employeeId) IS NULL)
-       ORDER BY seq LIMIT 1
-     ) start,
-     LATERAL (
-       SELECT FROM messages WHERE conversation_id = member.conversation_id
-         AND seq > member.joined_seq AND seq < start.seq
-       ORDER BY seq LIMIT 1
-     ) older
-     WHERE member.employee_id = $employeeId AND NOT member.has_left`,
-    {...range, offset: HISTORY_PAGE_MESSAGES - 1},
-  );
 }
 
 /** The messages of a first sync. Newest first, so that a phone shows the present at once. */

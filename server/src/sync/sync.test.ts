@@ -97,9 +97,16 @@ describe('a sync from a cursor', () => {
 
 it.each(['/sync', '/directory'])('%s refuses any cursor that it did not give', async path => {
   const {ana} = await chatOf(server, 2);
+  const [epoch, seq] = (await ana.person.get(path)).body.cursor.split('.');
+  const fromRestoredBackup = [`1${epoch}.${seq}`, `${epoch}.${Number(seq) + 1}`];
   const junk = fc.sample(fc.string({minLength: 3}), {seed: 1, numRuns: 20});
 
-  for (const cursor of [...junk, '999999', '-1', '1.', '1e3', `1.${'9'.repeat(40)}`]) {
+  for (const cursor of [
+    ...junk,
+    ...fromRestoredBackup,
+    `${epoch}.-1`,
+    `${epoch}.1.${'9'.repeat(40)}`,
+  ]) {
     const {body} = await ana.person.get(`${path}?cursor=${encodeURIComponent(cursor)}`);
     expect(body.error.code).toBe(UNKNOWN_CURSOR);
   }

@@ -57,8 +57,7 @@ export async function writeMessages(
             0, value
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE
-       SET kind = excluded.kind, is_deleted = excluded.is_deleted, json = excluded.json
-     ON CONFLICT DO NOTHING`,
+       SET kind = excluded.kind, is_deleted = excluded.is_deleted, json = excluded.json`,
     [employeeId, JSON.stringify(messages)],
   );
   const texts = messages.map(message => [message.seq, foldForSearch(searchableText(message))]);

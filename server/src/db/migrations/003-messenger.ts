@@ -25,6 +25,7 @@ CREATE TABLE conversation_members (
   joined_seq bigint NOT NULL,
   has_left boolean NOT NULL,
   muted boolean NOT NULL,
+  delivered_before_seq bigint NOT NULL DEFAULT 0,
   read_seq bigint NOT NULL,
   last_read_at timestamptz,
   changed_seq bigint NOT NULL,

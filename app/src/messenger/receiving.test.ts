@@ -1,0 +1,259 @@
+import {groupOnPhone} from '../../testing/messenger';
+import {
+  selectBusinessGroups,
+  selectEmployee,
+  selectEmployees,
+  selectPresence,
+} from '../redux/directorySlice';
+import type {ChatMessage} from './types';
+
+async function withMessage(body: string) {
+  const group = await groupOnPhone();
+  const message = await group.ben.say(body);
+  await group.ana.sees(body);
+  async function anasReceipt() {
+    await group.ben.socket.settle();
+    return (await group.ben.person.get(`/messages/${message.id}/receipts`)).body.receipts[0];
+  }
+  return {...group, message, anasReceipt};
+}
+
+/** Ana has received and read them all, on her first phone. */
+async function withHistory(count: number) {
+  const group = await groupOnPhone();
+  const sent = await group.ben.count(count);
+  const socket = await group.ana.person.connect();
+  socket.send('receipt.read', {messageIds: sent.map(({id}) => id)});
+  await socket.next('receipt.ack');
+  await group.ana.messenger.sync();
+  return {...group, sent};
+}
+
+describe('receipts', () => {
+  it('say delivered once the phone has stored a message', async () => {
+    const {ben, anasReceipt} = await withMessage('Hello');
+
+    await ben.socket.next('receipt.update');
+
+    expect(await anasReceipt()).toMatchObject({deliveredAt: expect.any(String), readAt: null});
+  });
+
+  it('do not say delivered while the phone cannot store it', async () => {
+    const {ana, ben} = await groupOnPhone();
+    await ana.phone.session.db.run(
+      `CREATE TRIGGER full BEFORE INSERT ON messages BEGIN SELECT raise(ABORT, 'disk full'); END`,
+    );
+    const failed = new Promise(
+      resolve => (ana.phone.services.crashReports.report = resolve as never),
+    );
+
+    const message = await ben.say('Hello');
+
+    await failed;
+    await ben.socket.settle();
+    expect(await ben.tickOf(message)).toBe('sent');
+  });
+
+  it('do not count a message as read while the app is behind another', async () => {
+    const {ana, message} = await withMessage('Hello');
+    ana.phone.services.foreground.set(false);
+
+    await ana.messenger.markRead([message.id]);
+
+    expect(ana.row!.unreadCount).toBe(1);
+  });
+
+  it('for what was read offline are sent later, though the app was killed', async () => {
+    const {ana, ben, cleo, message} = await withMessage('Hello');
+    await cleo.read(message);
+    ana.goOffline();
+    await ana.messenger.markRead([message.id]);
+    await ana.restart();
+
+    await ana.reconnect();
+
+    await ben.socket.next('receipt.update', ({ticks}) => ticks[0]!.tick === 'read');
+    expect(await ben.tickOf(message)).toBe('read');
+  });
+
+  it("clear the unread count on the reader's other phone", async () => {
+    const {ana, anasNewPhone, message} = await withMessage('Hello');
+    const tablet = await anasNewPhone();
+    expect(tablet.row!.unreadCount).toBe(1);
+
+    await ana.messenger.markRead([message.id]);
+
+    await tablet.until(row => row?.unreadCount === 0);
+  });
+});
+
+it('never moves a tick back for a sync page that was overtaken', async () => {
+  const {ana, ben, cleo} = await groupOnPhone();
+  await ana.send('Hello');
+  const message = await ben.socket.next('message.new');
+  ana.phone.session.http.interceptors.response.use(async stalePage => {
+    await Promise.all([ben.read(message), cleo.read(message)]);
+    await ana.until(row => row?.lastMessage?.tick === 'read');
+    return stalePage;
+  });
+
+  await ana.messenger.sync();
+
+  expect(ana.row!.lastMessage!.tick).toBe('read');
+});
+
+it('keeps any text unchanged, in a message and in a draft', async () => {
+  const text = ' a\0b half \uD83D "quoted" \\u0041 e\u0301 👨‍👩‍👧 שלום\r\n';
+  const {ana} = await groupOnPhone();
+  await ana.messenger.saveDraft(ana.id, text);
+  await ana.send(text);
+  await ana.until(row => row?.lastMessage?.seq);
+
+  await ana.restart();
+
+  expect(ana.row).toMatchObject({draft: text, lastMessage: {body: text}});
+});
+
+it('announces an arrival once, though a sync brings it again', async () => {
+  const {ana, ben} = await groupOnPhone();
+  const arrived: ChatMessage[] = [];
+  ana.messenger.on('arrived', messages => arrived.push(...messages));
+
+  await ben.say('Hello');
+  await ana.sees('Hello');
+  await ana.reconnect();
+
+  expect(arrived).toMatchObject([{body: 'Hello'}]);
+});
+
+describe('a deleted message', () => {
+  it('is gone from the preview, the unread count, search and every table', async () => {
+    const {ana, ben, message} = await withMessage('the secret');
+
+    await ben.remove(message);
+
+    await ana.until(row => row?.lastMessage?.deletedAt);
+    const {db} = ana.phone.session;
+    const tables = await db.all<{name: string}>(
+      `SELECT name FROM sqlite_master WHERE type = 'table'`,
+    );
+    const rows = await Promise.all(tables.map(({name}) => db.all(`SELECT * FROM ${name}`)));
+    expect(ana.row).toMatchObject({unreadCount: 0, lastMessage: {body: null}});
+    expect(await ana.messenger.search('secret')).toEqual([]);
+    expect(JSON.stringify(rows)).not.toContain('secret');
+  });
+
+  it('is not brought back by a sync page that was overtaken', async () => {
+    const {ana, ben, message} = await withMessage('the secret');
+    ana.phone.session.http.interceptors.response.use(async stalePage => {
+      await ben.remove(message);
+      await ana.until(row => row?.lastMessage?.deletedAt);
+      return stalePage;
+    });
+
+    await ana.messenger.sync();
+
+    expect(ana.row!.lastMessage!.body).toBeNull();
+  });
+
+  it('needs a connection', async () => {
+    const {ana} = await groupOnPhone();
+    const id = await ana.send('Oops');
+    await ana.sees('Oops');
+    ana.goOffline();
+
+    await expect(ana.messenger.deleteForEveryone(id)).rejects.toMatchObject({
+      refusal: {message: 'No connection'},
+    });
+  });
+});
+
+it.each([
+  ['pena', 'Ask Darío Peña'],
+  ['SØREN', 'Sorensen has the key'],
+  ['4471 box', 'Box MSCU4471230 is damaged'],
+  ['起重机', '三号起重机已锁定'],
+  ['100%', 'The tank is 100% full'],
+])('finds "%s" in "%s"', async (typed, body) => {
+  const {ana, ben} = await withMessage(body);
+  await ben.say('Something else, at 1000');
+  await ana.sees('Something else, at 1000');
+
+  expect(await ana.messenger.search(typed)).toMatchObject([{body}]);
+});
+
+describe('a thread', () => {
+  it('opens at the first unread message, however far back', async () => {
+    const {ana, ben} = await withHistory(1);
+    ana.goOffline();
+    const unread = await ben.count(80);
+    await ana.reconnect();
+
+    expect(await ana.open()).toMatchObject({firstUnreadId: unread[0]!.id, hasNewer: true});
+  });
+
+  it('jumps from a search result to the latest', async () => {
+    const {ana, sent} = await withHistory(60);
+    await ana.open(sent[0]!.id);
+
+    await ana.messenger.threads.showLatest(ana.id);
+
+    expect(ana.thread.messages.at(-1)!.body).toBe('59');
+    expect(ana.thread).toMatchObject({hasOlder: true, hasNewer: false});
+  });
+
+  it('fetches the older pages that a new phone was not sent', async () => {
+    const {anasNewPhone, sent} = await withHistory(60);
+    const tablet = await anasNewPhone();
+    expect((await tablet.open()).messages).toHaveLength(50);
+
+    await tablet.messenger.threads.loadOlder(tablet.id);
+
+    expect(tablet.thread.messages.map(({id}) => id)).toEqual(sent.map(({id}) => id));
+    expect(tablet.thread.hasOlder).toBe(false);
+  });
+});
+
+describe('the directory', () => {
+  it('is there offline after a restart', async () => {
+    const {ana} = await groupOnPhone();
+    await ana.phone.session.directory.refresh();
+    ana.goOffline();
+
+    await ana.restart();
+
+    const names = selectEmployees(ana.phone.state).map(employee => employee.fullName);
+    expect(names).toEqual(['Ana Costa', 'Ben Okoro', 'Cleo Park', 'Rosa Marin']);
+  });
+
+  it('hides someone the moment that they are deactivated, and keeps their name', async () => {
+    const {workplace, ana, ben} = await groupOnPhone();
+    await ana.phone.session.directory.refresh();
+
+    await workplace.admin.patch(`/admin/employees/${ben.id}`, {status: 'deactivated'});
+
+    await ana.phone.until(state => selectEmployees(state).length === 3);
+    expect(selectEmployee(ana.phone.state, ben.id)!.fullName).toBe('Ben Okoro');
+  });
+
+  it('gains a business group the moment that it is made', async () => {
+    const {workplace, ana, ben} = await groupOnPhone();
+
+    await workplace.admin.post('/admin/groups', {name: 'Drivers', memberIds: [ben.id]});
+
+    await ana.phone.until(state => selectBusinessGroups(state).length);
+    expect(selectBusinessGroups(ana.phone.state)).toMatchObject([{name: 'Drivers'}]);
+  });
+
+  it('goes on watching presence after a reconnect', async () => {
+    const {ana, ben} = await groupOnPhone();
+    ana.phone.session.directory.watchPresence(ben.id);
+    await ana.phone.until(state => selectPresence(state, ben.id)?.isOnline);
+    await ana.reconnect();
+
+    await ben.socket.close();
+
+    await ana.phone.until(state => selectPresence(state, ben.id)?.isOnline === false);
+    expect(selectPresence(ana.phone.state, ben.id)!.lastSeenAt).not.toBeNull();
+  });
+});
