@@ -63,6 +63,7 @@ it('loading, failed and empty', async () => {
 
 it('ticks, the delivery report and deleting', async () => {
   const {ana, ben, cleo, members, company} = await chatOf(server, 4);
+  const crowd = await addCrowd(server, company.id, 496);
   const others = members.slice(1);
   await ana.read(await ben.say('Tides are on www.example.com/tides, or ring 020 7946 0123.'));
   await ana.remove(await ana.say('Wrong chat'));
@@ -82,7 +83,7 @@ it('ticks, the delivery report and deleting', async () => {
   await capture(phone, 'chats/delete');
   await closeSheet(phone);
 
-  await ana.add(...(await addCrowd(server, company.id, 496)));
+  await ana.add(...crowd);
   await sendText(phone, 'Storm warning from 14:00');
   await hold(phone, 'Storm warning from 14:00');
   await capture(phone, 'chats/delivery-report-500');

@@ -10,6 +10,8 @@ const GROUNDS = [
   'lilacGround',
   'blueGround',
   'creamGround',
+  'conversationTop',
+  'conversationBottom',
 ];
 
 const PAIRS = [
@@ -17,6 +19,7 @@ const PAIRS = [
   ...TONES.map(tone => [tone, 'card']),
   ...GROUNDS.map(ground => ['ink', ground]),
   ...GROUNDS.map(ground => ['slate', ground]),
+  ...GROUNDS.map(ground => ['accent', ground]),
   ...['accentFill', 'liveFill', 'dangerFill', 'slateFill'].map(fill => ['onFill', fill]),
 ] as [ColorName, ColorName][];
 

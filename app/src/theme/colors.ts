@@ -22,8 +22,8 @@ export const LIGHT = {
   dangerTint: '#FDECEA',
   waitingTint: '#FDF3DF',
   indigoTint: '#E4E8FF',
-  violetTint: '#F6EDFF',
-  tealTint: '#E0F2FB',
+  violetTint: '#EEE0FF',
+  tealTint: '#D8EFFA',
   slateTint: '#F4F5FA',
 
   ground: '#FFFFFF',

@@ -17,7 +17,8 @@ export interface AvatarProps {
 
 function initialsOf(name: string): string {
   const [first = '', ...rest] = name.split(' ').map(word => [...word][0]);
-  return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
+  // The non-joiner keeps two Arabic letters from running together into a word.
+  return `${first}\u200C${rest.at(-1) ?? ''}`.toUpperCase();
 }
 
 function toneOf(name: string): Tone {

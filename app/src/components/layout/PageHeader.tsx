@@ -46,5 +46,5 @@ export function PageHeader({title, subtitle, onTitlePress, actions}: PageHeaderP
 
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: 6, paddingBottom: 6},
-  titles: {flex: 1, justifyContent: 'center'},
+  titles: {flex: 1, justifyContent: 'center', paddingRight: 8},
 });

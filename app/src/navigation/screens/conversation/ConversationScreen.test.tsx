@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {DAY_MS, DELETE_WINDOW_MS, MAX_TEXT_CHARACTERS, MINUTE_MS} from '@earshot/protocol';
@@ -88,6 +88,20 @@ describe('sending', () => {
     expect(await screen.findByLabelText('Delivered')).toBeOnTheScreen();
   });
 
+  it('drops a message that is deleted before it was sent', async () => {
+    const {ana} = await directChat('Morning');
+    await openChat(ana, 'Ben Okoro');
+    ana.services.network.set({isConnected: false});
+    await sendText('Never mind');
+    await hold('Never mind');
+    await press('Delete');
+
+    await press('Delete');
+
+    await waitFor(() => expect(screen.queryByText('Never mind')).toBeNull());
+    expect(await ana.session.messenger.countUnsent()).toBe(0);
+  });
+
   it('says how much of a text is too long, and will not send it', async () => {
     await openChat((await directChat('Morning')).ana, 'Ben Okoro');
 
@@ -119,6 +133,35 @@ describe('sending', () => {
 });
 
 describe('reading', () => {
+  /** Ben writes, and the list says at once that his message is in view, without its usual wait. */
+  async function bringIntoView({ana, ben, chatId}: Awaited<ReturnType<typeof groupChat>>) {
+    const key = await say(ben, chatId, 'Are you there?');
+    const viewableItems = [{key, item: {type: 'message'}}];
+    const dayLine = await screen.findByText('Today', {includeHiddenElements: true});
+    fireEvent(dayLine, 'viewableItemsChanged', {viewableItems});
+    await ana.session.messenger.sync();
+  }
+
+  it('marks a message as read when it comes into view', async () => {
+    const group = await groupChat();
+    await openChat(group.ana, 'Night shift');
+
+    await bringIntoView(group);
+
+    expect(selectChat(group.ana.state, group.chatId)?.unreadCount).toBe(0);
+  });
+
+  it('leaves a message unread while a call covers the chat', async () => {
+    const group = await groupChat();
+    await openChat(group.ana, 'Night shift');
+    await group.cleo.session.calls.place(idOf(group.ana));
+    await screen.findByRole('button', {name: 'Accept'});
+
+    await bringIntoView(group);
+
+    expect(selectChat(group.ana.state, group.chatId)?.unreadCount).toBe(1);
+  });
+
   it('marks what arrived in a pocket as read when the app returns to the front', async () => {
     const {ana, ben, chatId} = await directChat('Morning');
     await openChat(ana, 'Ben Okoro');

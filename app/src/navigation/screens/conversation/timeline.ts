@@ -47,3 +47,12 @@ export function timelineOf({messages, hasOlder, firstUnreadId}: Thread): Timelin
   }
   return rows;
 }
+
+/** Where the list opens to show this row, with its day's line if it has one. Undefined is the end. */
+export function startIndexOf(rows: TimelineRow[], key: string | null): number | undefined {
+  const index = rows.findIndex(row => row.key === key);
+  if (index < 0) {
+    return undefined;
+  }
+  return rows[index - 1]?.type === 'day' ? index - 1 : index;
+}

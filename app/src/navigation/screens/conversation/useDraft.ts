@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 
 import {useSession} from '../../../contexts/SessionContext';
@@ -10,6 +11,7 @@ const TYPING_PAUSE_MS = 500;
 /** The composer's text, saved when typing pauses and when the chat or the app is left. */
 export function useDraft(chat: Chat): [text: string, setText: (text: string) => void] {
   const {messenger, services, inBackground} = useSession();
+  const isFocused = useIsFocused();
   const isInFront = useAppSelector(selectIsInFront);
   const [text, setText] = useState(chat.draft);
 
@@ -24,7 +26,7 @@ export function useDraft(chat: Chat): [text: string, setText: (text: string) => 
     () => (text === '' ? save() : services.clock.after(TYPING_PAUSE_MS, () => save())),
     [services, text],
   );
-  useEffect(() => () => save(), [isInFront]);
+  useEffect(() => () => save(), [isFocused, isInFront]);
 
   return [text, setText];
 }

@@ -14,8 +14,7 @@ interface ChatRowProps {
 }
 
 function LatestInChat({chat}: ChatRowProps): ReactNode {
-  // What someone else has said matters more than a draft.
-  if (chat.draft !== '' && chat.unreadCount === 0) {
+  if (chat.draft !== '') {
     return <PreviewLine author="Draft" authorColor="accent" text={chat.draft.trim()} />;
   }
   return chat.lastMessage ? (

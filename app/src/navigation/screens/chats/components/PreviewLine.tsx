@@ -41,6 +41,6 @@ export function PreviewLine({
 
 const styles = StyleSheet.create({
   line: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4},
-  author: {maxWidth: '45%'},
+  author: {flexShrink: 0, maxWidth: '45%'},
   text: {flexShrink: 1},
 });

@@ -1,10 +1,10 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {type ReactNode, useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {type ReactNode, useCallback, useMemo, useRef, useState} from 'react';
 import {type NativeScrollEvent, StyleSheet} from 'react-native';
 
 import {useSession} from '../../../../contexts/SessionContext';
 import type {Chat, Thread} from '../../../../messenger/types';
-import {type TimelineRow, UNREAD_LINE_KEY, timelineOf} from '../timeline';
+import {type TimelineRow, UNREAD_LINE_KEY, startIndexOf, timelineOf} from '../timeline';
 import {useOlderMessages} from '../useOlderMessages';
 import {useOnSend} from '../useOnSend';
 import {useReadReceipts} from '../useReadReceipts';
@@ -44,7 +44,6 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
   const [isAway, setIsAway] = useState(false);
   // The row to open at, or null for the end. A new one starts the list afresh.
   const [startKey, setStartKey] = useState<string | null>(foundId ?? UNREAD_LINE_KEY);
-  const startIndex = rows.findIndex(row => row.key === startKey);
   const isGroup = chat.kind !== 'direct';
 
   async function showLatest(): Promise<void> {
@@ -57,8 +56,6 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
   }
 
   useOnSend(chat, () => inBackground(showLatest()));
-  // FlashList reports only when other positions come into view, not when other rows fill them.
-  useEffect(() => list.current?.recomputeViewableItems(), [rows]);
 
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({item: row}) => {
@@ -91,7 +88,7 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
         keyExtractor={row => row.key}
         getItemType={row => (row.type === 'message' ? row.message.kind : row.type)}
         renderItem={renderRow}
-        initialScrollIndex={startIndex >= 0 ? startIndex : undefined}
+        initialScrollIndex={startIndexOf(rows, startKey)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: thread.hasNewer ? undefined : FOLLOW_SCREENS,
