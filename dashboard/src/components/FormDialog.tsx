@@ -1,6 +1,7 @@
-import {Button, Group, Modal, Stack} from '@mantine/core';
+import {Button, Group, Stack} from '@mantine/core';
 import type {ComponentProps, ReactElement, ReactNode} from 'react';
 
+import {Dialog} from './Dialog';
 import {Failure} from './Failure';
 
 interface Props {
@@ -28,8 +29,7 @@ export function FormDialog({
   children,
 }: Props): ReactElement {
   return (
-    <Modal
-      opened
+    <Dialog
       title={title}
       size={size}
       closeOnClickOutside={!isDirty}
@@ -49,6 +49,6 @@ export function FormDialog({
           </Group>
         </Stack>
       </form>
-    </Modal>
+    </Dialog>
   );
 }

@@ -14,7 +14,7 @@ export function JoinCode({size}: Props): ReactElement {
       <QRCode
         value={useJoinLink()}
         size={size}
-        role="img"
+
         aria-label="QR code that fills in the company ID"
       />
     </Paper>

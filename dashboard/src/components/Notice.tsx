@@ -30,7 +30,7 @@ export function Notice({
       title={title}
       description={description}
       py={56}>
-      {children && <EmptyState.Actions>{children}</EmptyState.Actions>}
+      {children && <EmptyState.Actions mt="sm">{children}</EmptyState.Actions>}
     </EmptyState>
   );
 }

@@ -3,6 +3,8 @@ import {useDocumentTitle} from '@mantine/hooks';
 import type {ReactElement, ReactNode} from 'react';
 import {Link} from 'react-router';
 
+import classes from './Page.module.css';
+
 interface Props {
   title: string;
   parent?: {title: string; path: string};
@@ -23,10 +25,14 @@ export function Page({title, parent, description, actions, children}: Props): Re
         )}
         <Group justify="space-between" mih="var(--control-height)">
           <Title>{title}</Title>
-          {actions && <Group gap={8}>{actions}</Group>}
+          {actions && (
+            <Group gap={8} className={classes.actions}>
+              {actions}
+            </Group>
+          )}
         </Group>
         {description && (
-          <Text c="dimmed" mt={6} maw={720}>
+          <Text c="dimmed" mt={6}>
             {description}
           </Text>
         )}

@@ -28,6 +28,7 @@ export function Pills<Value extends string>({
             color="neutral"
             c={isChosen ? undefined : 'var(--mantine-color-text)'}
             radius="xl"
+            px={{base: 12, xs: 16}}
             onClick={() => onChange(option.value)}>
             {option.label} {formatCount(option.count)}
           </Button>

@@ -12,7 +12,12 @@
   background: color-mix(in srgb, var(--mantine-color-text) 84%, var(--mantine-color-body));
 }
 
-.button[data-variant='ink'] > * {
+/* Mantine centres it with a transition, which reduced motion turns off. */
+.buttonLoader {
+  transform: translate(-50%, -50%);
+}
+
+.button[data-variant='ink'] .buttonLoader {
   --button-color: var(--mantine-color-body);
 }
 
@@ -63,6 +68,10 @@
 
 .menuItem {
   min-height: var(--control-height);
+}
+
+.dialog {
+  border: 1px solid var(--divider);
 }
 
 .dialogTitle {

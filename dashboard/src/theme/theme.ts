@@ -104,20 +104,26 @@ export const theme = createTheme({
       defaultProps: {variant: 'light'},
       classNames: {root: classes.badge, label: classes.badgeLabel},
     }),
-    Button: Button.extend({defaultProps: {variant: 'ink'}, classNames: {root: classes.button}}),
+    Button: Button.extend({
+      defaultProps: {variant: 'ink'},
+      classNames: {root: classes.button, loader: classes.buttonLoader},
+    }),
     Input: Input.extend({classNames: {input: classes.input}}),
     InputWrapper: InputWrapper.extend({
       defaultProps: {inputWrapperOrder: ['label', 'input', 'error', 'description']},
       classNames: {label: classes.label, description: classes.note, error: classes.note},
     }),
-    Menu: Menu.extend({defaultProps: {shadow: 'md'}, classNames: {item: classes.menuItem}}),
+    Menu: Menu.extend({
+      defaultProps: {shadow: 'md', withinPortal: false, withInitialFocusPlaceholder: false},
+      classNames: {item: classes.menuItem},
+    }),
     Modal: Modal.extend({
       defaultProps: {
         radius: 'lg',
         padding: 'lg',
         closeButtonProps: {'aria-label': 'Close', size: 'xl'},
       },
-      classNames: {title: classes.dialogTitle},
+      classNames: {content: classes.dialog, title: classes.dialogTitle},
     }),
     Notification: Notification.extend({
       defaultProps: {withBorder: true, closeButtonProps: {'aria-label': 'Dismiss'}},

@@ -1,4 +1,4 @@
-import {Button, Group, Modal, Stack, Text} from '@mantine/core';
+import {Button, Group, Stack, Text} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {IoPhonePortraitOutline} from 'react-icons/io5';
@@ -6,6 +6,7 @@ import {IoPhonePortraitOutline} from 'react-icons/io5';
 import type {Employee} from '@earshot/protocol';
 
 import {fetchDevices, signOutDevice} from '../../apis/employees';
+import {Dialog} from '../../components/Dialog';
 import {Failure} from '../../components/Failure';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
@@ -27,7 +28,7 @@ export function DevicesDialog({employee, onClose}: Props): ReactElement {
     done: () => 'The device is signed out',
   });
   return (
-    <Modal opened title={`Devices of ${employee.fullName}`} onClose={onClose}>
+    <Dialog title={`Devices of ${employee.fullName}`} onClose={onClose}>
       <Stack>
         <Text size="sm" c="dimmed">
           Signing a phone out wipes what Earshot keeps on it.
@@ -63,6 +64,6 @@ export function DevicesDialog({employee, onClose}: Props): ReactElement {
         )}
         <Failure error={signOut.error} />
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }

@@ -74,7 +74,9 @@ export function EmployeeList({employees}: Props): ReactElement {
               <Table.Th visibleFrom="lg" w="16%">
                 Team
               </Table.Th>
-              <Table.Th w={{base: 100, md: 184}}>Status</Table.Th>
+              <Table.Th visibleFrom="xs" w={{base: 120, md: 184}}>
+                Status
+              </Table.Th>
               <Table.Th visibleFrom="md" w={112}>
                 Last seen
               </Table.Th>

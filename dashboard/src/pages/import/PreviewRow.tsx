@@ -1,4 +1,4 @@
-import {Badge, Group, Table, Text} from '@mantine/core';
+import {Badge, Box, Group, Table, Text} from '@mantine/core';
 import type {ReactElement} from 'react';
 
 import {type StaffPreviewRow, formatPhoneNumber} from '@earshot/protocol';
@@ -12,6 +12,15 @@ interface Props {
 
 export function PreviewRow({row}: Props): ReactElement {
   const readAs = row.phoneE164 && formatPhoneNumber(row.phoneE164);
+  const results = (
+    <Group gap={4}>
+      {resultsOf(row).map(result => (
+        <Badge key={result} color={OUTCOME_TONES[row.outcome]}>
+          <bdi>{result}</bdi>
+        </Badge>
+      ))}
+    </Group>
+  );
   return (
     <Table.Tr>
       <Table.Td>{row.row}</Table.Td>
@@ -20,23 +29,18 @@ export function PreviewRow({row}: Props): ReactElement {
         <Text size="xs" c="dimmed">
           <bdi>{jobAndTeam(row)}</bdi>
         </Text>
-        <Text size="xs" c="dimmed" hiddenFrom="md">
-          <bdi>{readAs ?? row.phoneAsTyped}</bdi>
-        </Text>
+        <Box hiddenFrom="md">
+          <Text size="xs" c="dimmed" mb={6}>
+            <bdi>{readAs ?? row.phoneAsTyped}</bdi>
+          </Text>
+          {results}
+        </Box>
       </Table.Td>
       <Table.Td visibleFrom="md">
         <bdi>{row.phoneAsTyped}</bdi>
       </Table.Td>
       <Table.Td visibleFrom="md">{readAs}</Table.Td>
-      <Table.Td>
-        <Group gap={4}>
-          {resultsOf(row).map(result => (
-            <Badge key={result} color={OUTCOME_TONES[row.outcome]}>
-              <bdi>{result}</bdi>
-            </Badge>
-          ))}
-        </Group>
-      </Table.Td>
+      <Table.Td visibleFrom="md">{results}</Table.Td>
     </Table.Tr>
   );
 }

@@ -48,10 +48,10 @@ export function PreviewRows({rows}: Props): ReactElement {
           <Table.Thead>
             <Table.Tr>
               <Table.Th w={56}>Row</Table.Th>
-              <Table.Th miw={110}>Name</Table.Th>
+              <Table.Th>Name</Table.Th>
               <Table.Th visibleFrom="md">As typed</Table.Th>
               <Table.Th visibleFrom="md">Read as</Table.Th>
-              <Table.Th>Result</Table.Th>
+              <Table.Th visibleFrom="md">Result</Table.Th>
             </Table.Tr>
           </Table.Thead>
           <Table.Tbody>

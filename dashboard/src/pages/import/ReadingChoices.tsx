@@ -44,7 +44,7 @@ export function ReadingChoices({
   const fields = choices.columns ?? preview.columns.map(column => column.field);
   const columnOptions = preview.columns.map(({title, example}, index) => ({
     value: String(index),
-    label: example ? `${title} (${example})` : title,
+    label: example ? `${title}: ${example}` : title,
   }));
 
   function assign(field: StaffField, column: number): void {
@@ -59,7 +59,7 @@ export function ReadingChoices({
         {preview.sheets.length > 1 &&
           `, sheet “${preview.sheet}” of ${preview.sheets.length}`},{' '}
         {countOf(preview.rows.length, 'row')}. Numbers without a country code are read as{' '}
-        {countryName(preview.country)}.
+        {countryName(preview.country)}.{' '}
         <Button variant="subtle" aria-expanded={isOpen} onClick={toggle}>
           Change country or columns
         </Button>

@@ -18,7 +18,7 @@ export function GroupsPage(): ReactElement {
   const [dialog, setDialog] = useState<{group?: BusinessGroup}>();
   const askToDelete = useDeletion(
     deleteGroup,
-    'Its conversation disappears from every member’s phone.',
+    'Its conversation and all its messages are erased for every member.',
   );
   return (
     <Page

@@ -41,8 +41,7 @@ export function MemberListTable<List extends {id: string; name: string; memberId
   const {data: people} = usePeople();
   const names = useMemo(() => new Map(people?.map(({id, fullName}) => [id, fullName])), [people]);
   const pages = usePages(lists, label);
-  const facesOf = (list: List): string[] =>
-    list.memberIds.flatMap(id => names.get(id) ?? []).slice(0, FACES);
+  const membersOf = (list: List): string[] => list.memberIds.flatMap(id => names.get(id) ?? []);
   return (
     <>
       <Table aria-label={label}>
@@ -76,11 +75,13 @@ export function MemberListTable<List extends {id: string; name: string; memberId
               <Table.Td>
                 <Group gap={10}>
                   <Avatar.Group spacing={4} w={124} visibleFrom="md">
-                    {facesOf(list).map((name, index) => (
-                      <PersonAvatar key={index} name={name} />
-                    ))}
+                    {membersOf(list)
+                      .slice(0, FACES)
+                      .map((name, index) => (
+                        <PersonAvatar key={index} name={name} />
+                      ))}
                   </Avatar.Group>
-                  {countOf(list.memberIds.length, 'member')}
+                  {countOf(people ? membersOf(list).length : list.memberIds.length, 'member')}
                 </Group>
               </Table.Td>
               <Table.Td p={0}>

@@ -30,12 +30,15 @@ export function MemberPicker({people, memberIds, error, onChange}: Props): React
   const members = found.filter(person => chosen.has(person.id));
   const pages = usePages(view === 'members' ? members : found, `${view} ${typed}`);
 
+  // Deactivated members cannot be seen here, so a change drops them. They would use up places.
+  const keptIds = people.map(person => person.id).filter(id => chosen.has(id));
+
   function add(added: Employee[]): void {
-    onChange([...new Set([...memberIds, ...added.map(person => person.id)])]);
+    onChange([...new Set([...keptIds, ...added.map(person => person.id)])]);
   }
 
   function remove(person: Employee): void {
-    onChange(memberIds.filter(id => id !== person.id));
+    onChange(keptIds.filter(id => id !== person.id));
   }
 
   return (

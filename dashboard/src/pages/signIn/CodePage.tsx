@@ -31,7 +31,13 @@ export function CodePage({phoneE164, verify, resend, onBack}: Props): ReactEleme
   return (
     <FirstRunPage
       title="Enter the code"
-      description={`We texted ${CODE_DIGITS} digits to ${formatPhoneNumber(phoneE164)}.`}
+      description={
+        <>
+          We texted {CODE_DIGITS} digits to
+          <br />
+          <b>{formatPhoneNumber(phoneE164)}</b>
+        </>
+      }
       ground="info"
       footer={
         <Anchor component="button" fw={600} underline="always" onClick={onBack}>

@@ -24,6 +24,7 @@ export function ResendButton({resend}: Props): ReactElement {
       <Button
         variant="default"
         disabled={secondsLeft > 0}
+        c={secondsLeft > 0 ? 'dimmed' : undefined}
         loading={request.isPending}
         onClick={() => request.mutate()}>
         {secondsLeft > 0 ? `Resend code in ${secondsLeft} s` : 'Resend code'}

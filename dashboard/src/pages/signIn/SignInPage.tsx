@@ -39,7 +39,7 @@ export function SignInPage(): ReactElement {
   return (
     <FirstRunPage
       title="Sign in"
-      description="Manage your company’s people, groups and channels."
+      description="Manage your people, groups and channels."
       ground="lilac"
       footer={
         <>
