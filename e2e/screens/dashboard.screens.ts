@@ -1,0 +1,147 @@
+import type {Page} from 'playwright-core';
+import {it} from 'vitest';
+
+import {HOUR_MS} from '@earshot/protocol';
+import {DEFAULT_SMS_POLICY} from '@earshot/server/src/sms/policy';
+import {companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
+
+import {capture} from '../support/capture';
+import {
+  chooseAction,
+  chooseFile,
+  fillIn,
+  openDashboard,
+  press,
+  untilLoaded,
+} from '../support/dashboard';
+import {demoPerson} from '../support/demo';
+import {browserForThisFile, siteForThisFile} from '../support/stage';
+
+const STAFF_LIST = `Name,Mobile,Job title,Team
+Noor Rahman,(202) 555-0161,Driver,Gate and yard
+Élodie Marchand,+33 (0)6 98 76 54 32,"Supervisor, nights",Quay 2
+Tom Berg,202.555.0103,Driver,Quay 2
+Ana Costa,2025550101,,
+Jon Meyer,4.474E+11,Lasher,Quay 4
+Eva Lind,+44 161 496 0123,Planner,Operations`;
+
+const server = await siteForThisFile({settings: {smsPolicy: DEFAULT_SMS_POLICY}});
+const browser = await browserForThisFile();
+const priya = await demoPerson(server, 'priya');
+const {admin: founder} = await companyOf(server, 0);
+
+const unreachable = unusedPhoneNumber();
+server.sms.unreachable.add(unreachable);
+await priya.post('/admin/employees', {fullName: 'Bea Novak', phone: unreachable});
+await priya.post('/admin/employees', {fullName: 'عبد الرحمن الحداد', phone: unusedPhoneNumber()});
+await priya.post('/admin/employees', {
+  fullName: 'Anastasia Wolfeschlegelsteinhausen-Bergerdorff',
+  jobTitle: 'Refrigerated container maintenance coordinator',
+  phone: unusedPhoneNumber(),
+});
+await priya.patch(`/admin/employees/${(await demoPerson(server, 'dario')).id}`, {
+  status: 'deactivated',
+});
+await (await demoPerson(server, 'yuki')).post('/me/deletion-request');
+while ((await priya.get('/admin/overview')).body.invitations.queued > 0) {
+  await server.advance(HOUR_MS);
+}
+
+function shoot(page: Page, name: string) {
+  return capture(page, `dashboard/${name}`, [
+    {colorScheme: 'light', width: 1280, height: 800},
+    {colorScheme: 'dark', width: 1280, height: 800},
+    {colorScheme: 'light', width: 320, height: 800},
+  ]);
+}
+
+it.each([
+  ['sign-in', server, ''],
+  ['start', server, 'start'],
+  ['overview', priya, ''],
+  ['overview-new', founder, ''],
+  ['employees', priya, 'employees'],
+  ['employees-new', founder, 'employees'],
+  ['employees-no-match', founder, 'employees?show=invited'],
+  ['poster', priya, 'poster'],
+  ['import', priya, 'employees/import'],
+  ['groups', priya, 'groups'],
+  ['groups-empty', founder, 'groups'],
+  ['channels', priya, 'channels'],
+  ['channels-empty', founder, 'channels'],
+  ['deletion-requests', priya, 'deletion-requests'],
+  ['deletion-requests-empty', founder, 'deletion-requests'],
+  ['audit-log', priya, 'audit-log'],
+  ['audit-log-empty', founder, 'audit-log'],
+  ['settings', priya, 'settings'],
+])('%s', async (name, visitor, path) => {
+  const page = await openDashboard(browser, visitor, path);
+  await untilLoaded(page);
+  await shoot(page, name);
+});
+
+it.each([
+  ['employee-edit', 'employees', 'Ana Costa', 'Edit'],
+  ['employee-devices', 'employees', 'Priya Nair', 'Devices'],
+  ['employee-deactivate', 'employees', 'Ana Costa', 'Deactivate'],
+])('%s', async (name, path, row, action) => {
+  const page = await openDashboard(browser, priya, path);
+  await chooseAction(page, row, action);
+  await shoot(page, name);
+});
+
+it.each([
+  ['employee-menu', 'employees', ['Actions for Ana Costa']],
+  ['employee-invite', 'employees', ['Invite employee', 'Send invitation']],
+  ['group-new', 'groups', ['New group']],
+  ['channel-new', 'channels', ['New channel', 'Add all 16']],
+  ['erase', 'deletion-requests', ['Erase data']],
+])('%s', async (name, path, buttons) => {
+  const page = await openDashboard(browser, priya, path);
+  for (const button of buttons) {
+    await press(page, button);
+  }
+  await shoot(page, name);
+});
+
+it('code', async () => {
+  const page = await openDashboard(browser, server, 'start');
+  await fillIn(page, {
+    'Company name': 'Fell Haulage',
+    'Your name': 'Jo Fell',
+    'Mobile number': unusedPhoneNumber(),
+  });
+  await press(page, 'Send code');
+  await fillIn(page, {Code: '4821'});
+  await shoot(page, 'code');
+});
+
+it('an import from start to finish', async () => {
+  const page = await openDashboard(browser, priya, 'employees/import');
+  await chooseFile(page, 'staff-2019.xls', STAFF_LIST);
+  await page.getByRole('alert').waitFor();
+  await shoot(page, 'import-refused');
+  await press(page, 'Choose another file');
+  await chooseFile(page, 'staff-january.csv', STAFF_LIST);
+  await page.getByRole('table').waitFor();
+  await shoot(page, 'import-preview');
+  await press(page, 'Change country or columns');
+  await shoot(page, 'import-columns');
+  await page.route('**/admin/employees/import', async route => {
+    await shoot(page, 'import-progress');
+    await route.continue();
+  });
+  await press(page, 'Invite 2 and update 1');
+  await page.getByText('Import finished').waitFor();
+  await shoot(page, 'import-done');
+});
+
+it('loading, failed and offline', async () => {
+  const page = await openDashboard(browser, priya);
+  await page.route('**/admin/groups', () => {});
+  await page.getByRole('link', {name: 'Groups', exact: true}).click();
+  await shoot(page, 'loading');
+  await page.context().setOffline(true);
+  await page.getByRole('link', {name: 'Audit log'}).click();
+  await shoot(page, 'offline');
+});
