@@ -1,14 +1,14 @@
 import {z} from 'zod';
 
 import type {Me} from './accounts';
-import {type Instant, nameField, optionalLineField} from './fields';
+import {nameField, optionalLineField} from './fields';
 import {CODE_DIGITS} from './limits';
 import {countryField, phoneE164Field, readPhoneNumber, toAsciiDigits} from './phoneNumber';
 
 const MAX_TYPED_CHARACTERS = 64;
 
 /** Reads a code whatever its letter case, spacing, dashes or script of digits. */
-export function tidyCode(typed: string): string {
+function tidyCode(typed: string): string {
   return toAsciiDigits(typed.normalize('NFKC'))
     .replace(/[\s\p{Cf}\p{Pd}]/gu, '')
     .toUpperCase();
@@ -54,7 +54,10 @@ export interface CodeSent {
   resendAfterS: number;
 }
 
-/** `POST /auth/verify`, answered by `SignedIn`. Refused as above, or with a `CodeRefusal`. */
+/**
+ * `POST /auth/verify`, answered by `SignedIn`. Refused as above, or with `wrong_code` or
+ * `code_expired` (400) and `triesLeft`. `locked` comes with `lockedUntil` and `retryAfterS`.
+ */
 export const signInRequest = signInCodeRequest.extend({
   code: smsCodeField,
   deviceName: optionalLineField,
@@ -66,11 +69,6 @@ export type SignInRequest = z.output<typeof signInRequest>;
 export interface SignedIn extends Me {
   token: string;
 }
-
-/** `locked` is a 429 and the others are 400s. */
-export type CodeRefusal =
-  | {code: 'wrong_code' | 'code_expired'; message: string; triesLeft: number}
-  | {code: 'locked'; message: string; lockedUntil: Instant; retryAfterS: number};
 
 /** `POST /companies/code`, answered by 204. */
 export const signUpCodeRequest = z.object({phoneE164: phoneE164Field});

@@ -8,7 +8,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 
-export interface SessionRow extends Model<
+interface SessionRow extends Model<
   InferAttributes<SessionRow>,
   InferCreationAttributes<SessionRow>
 > {
