@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import type {Me} from './accounts';
-import {nameField, optionalLineField} from './fields';
+import {type Instant, nameField, optionalLineField} from './fields';
 import {CODE_DIGITS} from './limits';
 import {countryField, phoneE164Field, readPhoneNumber, toAsciiDigits} from './phoneNumber';
 
