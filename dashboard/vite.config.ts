@@ -14,6 +14,7 @@ export default defineConfig({
   build: {
     // The server's content security policy takes fonts as files, not as data: URLs.
     assetsInlineLimit: 0,
+    sourcemap: true,
     rolldownOptions: {output: {codeSplitting: {groups: LIBRARY_CHUNKS}}},
   },
 });
