@@ -1,1 +1,0 @@
-export const media = `SELECT 1`;
