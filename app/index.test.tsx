@@ -8,7 +8,7 @@ const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 function launch() {
   process.env.EXPO_PUBLIC_SERVER_URL = 'https://earshot.example.com/';
   jest.requireActual('./index');
-  const [, provideRoot] = registerComponent.mock.calls.find(([name]) => name === 'main')!;
+  const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
   const Root = provideRoot();
   render(<Root />);
 }

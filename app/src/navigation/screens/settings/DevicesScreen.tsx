@@ -21,6 +21,10 @@ function nameOf(device: Device): string {
   return device.name ?? 'Unnamed device';
 }
 
+function thisPhoneFirst(devices: Device[]): Device[] {
+  return [...devices].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
+}
+
 export function DevicesScreen(): ReactNode {
   const {http, socket} = useSession();
   const [devices, reload] = useLoaded(useCallback(() => fetchDevices(http), [http]));
@@ -55,7 +59,7 @@ export function DevicesScreen(): ReactNode {
       {devices.phase === 'failed' && <ErrorState message={devices.message} onRetry={reload} />}
       {devices.phase === 'loaded' && (
         <PageScroll>
-          <Card>{devices.value.map(renderDevice)}</Card>
+          <Card>{thisPhoneFirst(devices.value).map(renderDevice)}</Card>
           <Text variant="secondary" color="slate" style={styles.advice}>
             Sign out any device that you have lost or do not recognise.
           </Text>

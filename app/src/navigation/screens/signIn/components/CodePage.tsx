@@ -70,7 +70,11 @@ export function CodePage({phoneE164, ...exchange}: CodePageProps): ReactNode {
       footer={canRetry && <Button label="Try again" onPress={() => change(digits)} />}>
       <CodeBoxes value={digits} isLocked={unlockInMs > 0} onChange={change} />
       <View style={styles.status}>
-        <FieldError message={problem} />
+        {problem !== null && (
+          <Card style={styles.problem}>
+            <FieldError message={problem} />
+          </Card>
+        )}
         {renderStatus()}
       </View>
     </FirstRunPage>
@@ -80,5 +84,7 @@ export function CodePage({phoneE164, ...exchange}: CodePageProps): ReactNode {
 const styles = StyleSheet.create({
   tile: {width: LOGO_SIZE, height: LOGO_SIZE, alignItems: 'center', justifyContent: 'center'},
   status: {alignItems: 'center', gap: 12},
+  // Red on the blue ground alone would fall short of 4.5:1.
+  problem: {paddingHorizontal: 12, paddingBottom: 8},
   timer: {fontVariant: ['tabular-nums'], marginTop: 4},
 });

@@ -12,7 +12,7 @@ interface HaloProps {
 }
 
 export function Halo({icon}: HaloProps): ReactNode {
-  const backgroundColor = useColors().card;
+  const backgroundColor = useColors().ground;
   const size = useWindowDimensions().height * SHARE_OF_SCREEN_HEIGHT;
   return (
     <View style={[styles.halo, {width: size, height: size, padding: size * 0.14}]}>
