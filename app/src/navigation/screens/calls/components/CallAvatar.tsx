@@ -13,6 +13,8 @@ import {useColors} from '../../../../theme/useColors';
 
 const PULSE_MS = 900;
 const SHORT_SCREEN_HEIGHT = 700;
+/** Sets a dark avatar off from the dark ground. */
+const RIM = 4;
 const INNER_HALO = 1.32;
 const OUTER_HALO = 1.64;
 
@@ -22,6 +24,7 @@ interface CallAvatarProps {
 }
 
 export function CallAvatar({employeeId, isRinging}: CallAvatarProps): ReactNode {
+  const backgroundColor = useColors().onFill;
   const {height} = useWindowDimensions();
   const isShort = height < SHORT_SCREEN_HEIGHT;
   const size = isShort ? 88 : 124;
@@ -31,6 +34,7 @@ export function CallAvatar({employeeId, isRinging}: CallAvatarProps): ReactNode 
     <View style={[styles.frame, frame]}>
       {isRinging && <Halo size={size * OUTER_HALO} />}
       {isRinging && <Halo size={size * INNER_HALO} />}
+      <View style={[styles.rim, {width: size + RIM, height: size + RIM, backgroundColor}]} />
       <PersonAvatar employeeId={employeeId} size={size} />
     </View>
   );
@@ -51,5 +55,6 @@ function Halo({size}: {size: number}): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {aspectRatio: 1, alignItems: 'center', justifyContent: 'center'},
+  rim: {position: 'absolute', borderRadius: RADII.round, opacity: 0.2},
   halo: {position: 'absolute', borderRadius: RADII.round, opacity: 0.08},
 });
