@@ -30,6 +30,10 @@ export class Radio {
     return radio;
   }
 
+  turnedTo(channelId: string): Radio {
+    return new Radio(this.person, this.socket, channelId);
+  }
+
   join() {
     this.socket.send('ptt.join', {channelId: this.channelId});
     return this.socket.next('ptt.floor');

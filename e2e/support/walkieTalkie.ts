@@ -1,0 +1,13 @@
+import type {Page} from 'playwright-core';
+
+export async function openChannel(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', {name: 'Walkie-talkie'}).click();
+  await page.getByRole('button', {name}).click();
+  await page.getByRole('button', {name: /of \d+ listening/}).waitFor();
+}
+
+/** Puts a finger on the button and keeps it there, until `page.mouse.up()`. */
+export async function holdButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', {name, exact: true}).hover();
+  await page.mouse.down();
+}
