@@ -10,6 +10,7 @@ import {useAppSelector} from '../redux/hooks';
 import {useColors} from '../theme/useColors';
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
+import {BeneathCall} from './screens/calls/BeneathCall';
 import {CallOverlay} from './screens/calls/CallOverlay';
 import {NewNumberPrompt} from './screens/settings/components/NewNumberPrompt';
 import {PermissionsScreen} from './screens/signIn/PermissionsScreen';
@@ -39,11 +40,13 @@ export function RootNavigator(): ReactNode {
     <SessionContext key={phase} value={session}>
       <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
         <BottomSheetModalProvider>
-          <BottomSheetModalProvider>
-            {phase === 'signedOut' && <SignedOutNavigator />}
-            {phase === 'signedIn' && <SignedInScreens />}
-            {phase === 'unreadable' && <UnreadableScreen />}
-          </BottomSheetModalProvider>
+          <BeneathCall>
+            <BottomSheetModalProvider>
+              {phase === 'signedOut' && <SignedOutNavigator />}
+              {phase === 'signedIn' && <SignedInScreens />}
+              {phase === 'unreadable' && <UnreadableScreen />}
+            </BottomSheetModalProvider>
+          </BeneathCall>
           {phase === 'signedIn' && <CallOverlay />}
           <PermissionSheet />
         </BottomSheetModalProvider>
