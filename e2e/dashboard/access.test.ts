@@ -7,14 +7,14 @@ import {
   accessFaults,
   chooseAction,
   chooseFile,
-  openDashboard,
+  dashboardForThisFile,
   press,
   untilLoaded,
 } from '../support/dashboard';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 
 const {admin, company, people} = await companyOf(server, 2);
 await addEmployee(server, company, {
@@ -44,7 +44,7 @@ describe('for anyone, on any screen', () => {
     ['Settings', admin, 'settings'],
     ['the poster', admin, 'poster'],
   ])('%s passes axe and fits a small phone', async (_, visitor, path) => {
-    const page = await openDashboard(browser, visitor, path);
+    const page = await openDashboard(visitor, path);
     await untilLoaded(page);
 
     expect(await accessFaults(page)).toEqual([]);
@@ -52,7 +52,7 @@ describe('for anyone, on any screen', () => {
   });
 
   it('the import preview passes axe and fits a small phone', async () => {
-    const page = await openDashboard(browser, admin, 'employees/import');
+    const page = await openDashboard(admin, 'employees/import');
 
     await chooseFile(page, 'staff.csv', 'Name,Mobile\nZoë,07400 765432\nAl,4.474E+11');
     await press(page, 'Change country or columns');
@@ -67,7 +67,7 @@ describe('for anyone, on any screen', () => {
     ['Deactivate', 'employees', 'Ben Okoro'],
     ['Edit', 'channels', 'Yard'],
   ])('the %s dialog of %s passes axe', async (action, path, name) => {
-    const page = await openDashboard(browser, admin, path);
+    const page = await openDashboard(admin, path);
 
     await chooseAction(page, name, action);
     await page.getByRole('dialog').waitFor();
@@ -77,7 +77,7 @@ describe('for anyone, on any screen', () => {
   });
 
   it("a row's menu passes axe", async () => {
-    const page = await openDashboard(browser, admin, 'channels');
+    const page = await openDashboard(admin, 'channels');
 
     await press(page, 'Actions for Yard');
 
@@ -85,7 +85,7 @@ describe('for anyone, on any screen', () => {
   });
 
   it('a dialog gives the keyboard back to the row that opened it', async () => {
-    const page = await openDashboard(browser, admin, 'employees');
+    const page = await openDashboard(admin, 'employees');
     await chooseAction(page, 'Ben Okoro', 'Edit');
 
     await press(page, 'Cancel');
@@ -94,7 +94,7 @@ describe('for anyone, on any screen', () => {
   });
 
   it('a narrow window reaches the pages through its menu', async () => {
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
     await page.setViewportSize({width: 320, height: 568});
 
     await press(page, 'Menu');

@@ -2,18 +2,25 @@ import {describe, expect, it} from 'vitest';
 
 import {addEmployee, companyOf} from '@earshot/server/testing/company';
 
-import {chooseAction, fillIn, openDashboard, press, rowOf, textOf} from '../support/dashboard';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {
+  chooseAction,
+  dashboardForThisFile,
+  fillIn,
+  press,
+  rowOf,
+  textOf,
+} from '../support/dashboard';
+import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 
 describe('Overview', () => {
   it('ticks off a first step that is done', async () => {
     const {admin} = await companyOf(server, 0);
     await admin.post('/admin/channels', {name: 'Yard', memberIds: [admin.id]});
 
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
 
     const done = page.getByRole('group').filter({has: page.getByRole('img', {name: 'Done'})});
     await expect.poll(() => done.allInnerTexts()).toEqual([expect.stringContaining('channel')]);
@@ -21,7 +28,7 @@ describe('Overview', () => {
 
   it('copies a link that leads to the company ID', async () => {
     const {admin, company} = await companyOf(server, 0);
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
 
     await press(page, 'Copy link');
     await page.getByRole('button', {name: 'Copied'}).waitFor();
@@ -32,7 +39,7 @@ describe('Overview', () => {
 
   it('leads to a poster that prints without its buttons', async () => {
     const {admin, company} = await companyOf(server, 0);
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
 
     await page.getByRole('link', {name: 'Print poster'}).click();
     await page.emulateMedia({media: 'print'});
@@ -44,7 +51,7 @@ describe('Overview', () => {
 
   it('loads on Retry after a failure', async () => {
     const {admin} = await companyOf(server, 0);
-    const page = await openDashboard(browser, admin, 'groups');
+    const page = await openDashboard(admin, 'groups');
     await page.route('**/admin/overview', route => route.abort(), {times: 1});
     await page.getByRole('link', {name: 'Overview'}).click();
 
@@ -60,7 +67,7 @@ describe('Groups', () => {
     await addEmployee(server, company, {team: 'Yard'});
     await addEmployee(server, company, {team: 'Yard', status: 'invited'});
     await addEmployee(server, company, {team: 'Yard', status: 'deactivated'});
-    const page = await openDashboard(browser, admin, 'groups');
+    const page = await openDashboard(admin, 'groups');
 
     await press(page, 'New group');
     await fillIn(page, {'Group name': 'Yard crew'});
@@ -79,7 +86,7 @@ describe('Groups', () => {
     } = await companyOf(server, 2);
     await admin.post('/admin/groups', {name: 'Yard', memberIds: [admin.id, ana.id, ben.id]});
     await admin.patch(`/admin/employees/${ben.id}`, {status: 'deactivated'});
-    const page = await openDashboard(browser, admin, 'groups');
+    const page = await openDashboard(admin, 'groups');
 
     await chooseAction(page, 'Yard', 'Edit');
     await page.getByRole('checkbox', {name: 'Ana Costa'}).click();
@@ -92,7 +99,7 @@ describe('Groups', () => {
 describe('Channels', () => {
   it('makes a channel that its members can see', async () => {
     const {admin, people} = await companyOf(server, 1);
-    const page = await openDashboard(browser, admin, 'channels');
+    const page = await openDashboard(admin, 'channels');
 
     await press(page, 'New channel');
     await fillIn(page, {'Channel name': 'Yard'});
@@ -106,7 +113,7 @@ describe('Channels', () => {
   it("turns a channel's history off", async () => {
     const {admin} = await companyOf(server, 0);
     await admin.post('/admin/channels', {name: 'Yard', memberIds: [admin.id]});
-    const page = await openDashboard(browser, admin, 'channels');
+    const page = await openDashboard(admin, 'channels');
 
     await chooseAction(page, 'Yard', 'Edit');
     await page.getByRole('switch', {name: 'Keep history'}).uncheck();
@@ -119,7 +126,7 @@ describe('Channels', () => {
 it.each(['groups', 'channels'])('deletes one of the %s after asking', async lists => {
   const {admin} = await companyOf(server, 0);
   await admin.post(`/admin/${lists}`, {name: 'Yard', memberIds: [admin.id]});
-  const page = await openDashboard(browser, admin, lists);
+  const page = await openDashboard(admin, lists);
 
   await chooseAction(page, 'Yard', 'Delete');
   await press(page, 'Delete');
@@ -130,7 +137,7 @@ it.each(['groups', 'channels'])('deletes one of the %s after asking', async list
 it('answers a deletion request by erasing the employee', async () => {
   const {admin, people} = await companyOf(server, 1);
   await people[0].post('/me/deletion-request');
-  const page = await openDashboard(browser, admin);
+  const page = await openDashboard(admin);
   await page.getByRole('link', {name: 'Review', exact: true}).click();
 
   await press(rowOf(page, 'Ana Costa'), 'Erase data');
@@ -146,7 +153,7 @@ it('pages back through the audit log', async () => {
   while (!(await admin.get('/admin/audit')).body.hasMore) {
     await admin.patch('/admin/company', {name: crypto.randomUUID()});
   }
-  const page = await openDashboard(browser, admin, 'audit-log');
+  const page = await openDashboard(admin, 'audit-log');
 
   await press(page, 'Show older');
 
@@ -155,7 +162,7 @@ it('pages back through the audit log', async () => {
 
 it('renames the company in Settings', async () => {
   const {admin} = await companyOf(server, 0);
-  const page = await openDashboard(browser, admin, 'settings');
+  const page = await openDashboard(admin, 'settings');
 
   await fillIn(page, {'Company name': 'Fell Haulage'});
   await press(page, 'Save');

@@ -6,21 +6,21 @@ import {addEmployee, companyOf, unusedPhoneNumber} from '@earshot/server/testing
 
 import {
   chooseAction,
+  dashboardForThisFile,
   download,
   fillIn,
-  openDashboard,
   press,
   rowOf,
   textOf,
 } from '../support/dashboard';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 
 async function employeesOf(size: number) {
   const workplace = await companyOf(server, size);
-  return {...workplace, page: await openDashboard(browser, workplace.admin, 'employees')};
+  return {...workplace, page: await openDashboard(workplace.admin, 'employees')};
 }
 
 async function invite(page: Page, phone: string) {
@@ -80,7 +80,7 @@ describe('inviting', () => {
   it('can be repeated with Resend', async () => {
     const {admin, company} = await companyOf(server, 0);
     const gus = await addEmployee(server, company, {status: 'invited'});
-    const page = await openDashboard(browser, admin, 'employees');
+    const page = await openDashboard(admin, 'employees');
 
     await press(page, 'Resend');
     await page.getByText('Gus Newcomer is invited again').waitFor();
@@ -104,7 +104,7 @@ describe('the list', () => {
   it('narrows to a status', async () => {
     const {admin, company} = await companyOf(server, 2);
     await addEmployee(server, company, {status: 'deactivated'});
-    const page = await openDashboard(browser, admin, 'employees');
+    const page = await openDashboard(admin, 'employees');
 
     await press(page, 'Deactivated 1');
 
@@ -185,7 +185,7 @@ describe('an employee', () => {
     for (let tries = 0; tries < MAX_WRONG_CODES; tries += 1) {
       await admin.post('/auth/verify', {...account, code: '000000'});
     }
-    const page = await openDashboard(browser, admin, 'employees');
+    const page = await openDashboard(admin, 'employees');
 
     await chooseAction(page, 'Ana Costa', 'Unlock sign-in');
 

@@ -3,17 +3,24 @@ import {describe, expect, it} from 'vitest';
 import {IMPORT_BATCH_ROWS, IMPORT_TOO_LARGE, MAX_IMPORT_BYTES} from '@earshot/protocol';
 import {companyOf} from '@earshot/server/testing/company';
 
-import {chooseFile, download, openDashboard, press, rowOf, textOf} from '../support/dashboard';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {
+  chooseFile,
+  dashboardForThisFile,
+  download,
+  press,
+  rowOf,
+  textOf,
+} from '../support/dashboard';
+import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 
 const STAFF = 'Name,Mobile,Team\nZoë Adler,07400 765432,Yard\nAl Reed,0161 496 0123,Yard';
 
 async function previewOf(contents: string | Buffer) {
   const {admin} = await companyOf(server, 0);
-  const page = await openDashboard(browser, admin, 'employees/import');
+  const page = await openDashboard(admin, 'employees/import');
   await chooseFile(page, 'staff.csv', contents);
   return page;
 }

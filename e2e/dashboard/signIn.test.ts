@@ -5,19 +5,19 @@ import {type Person, companyOf, unusedPhoneNumber} from '@earshot/server/testing
 
 import {
   accessFaults,
+  dashboardForThisFile,
   fillIn,
-  openDashboard,
   press,
   textOf,
   untilLoaded,
 } from '../support/dashboard';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 
 async function askForCode(companyCode: string, {employee}: Person, path = '') {
-  const page = await openDashboard(browser, server, path);
+  const page = await openDashboard(server, path);
   await fillIn(page, {
     'Company ID': companyCode,
     'Mobile number': employee.phoneE164.replace('+44', '0'),
@@ -30,7 +30,7 @@ async function askForCode(companyCode: string, {employee}: Person, path = '') {
 describe('starting a company', () => {
   it('leads its founder to the first steps', async () => {
     const phone = unusedPhoneNumber();
-    const page = await openDashboard(browser, server);
+    const page = await openDashboard(server);
     await page.getByRole('link', {name: 'Start a company for free'}).click();
 
     await fillIn(page, {
@@ -87,7 +87,7 @@ describe('signing in', () => {
   });
 
   it('says when the company ID is unknown', async () => {
-    const page = await openDashboard(browser, server);
+    const page = await openDashboard(server);
 
     await fillIn(page, {'Company ID': 'NOBODY99', 'Mobile number': unusedPhoneNumber()});
     await press(page, 'Send code');
@@ -99,7 +99,7 @@ describe('signing in', () => {
 describe('a session', () => {
   it('ends on Sign out, which leaves the company ID ready for next time', async () => {
     const {company, admin} = await companyOf(server, 0);
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
 
     await page.getByRole('button', {name: 'Rosa Marin'}).click();
     await page.getByRole('menuitem', {name: 'Sign out'}).click();
@@ -110,7 +110,7 @@ describe('a session', () => {
 
   it('that was ended elsewhere returns to the sign-in page', async () => {
     const {admin} = await companyOf(server, 0);
-    const page = await openDashboard(browser, admin);
+    const page = await openDashboard(admin);
     await untilLoaded(page);
     await admin.post('/auth/sign-out');
 

@@ -9,13 +9,13 @@ import {capture} from '../support/capture';
 import {
   chooseAction,
   chooseFile,
+  dashboardForThisFile,
   fillIn,
-  openDashboard,
   press,
   untilLoaded,
 } from '../support/dashboard';
 import {demoPerson} from '../support/demo';
-import {browserForThisFile, siteForThisFile} from '../support/stage';
+import {siteForThisFile} from '../support/stage';
 
 const STAFF_LIST = `Name,Mobile,Job title,Team
 Noor Rahman,(202) 555-0161,Driver,Gate and yard
@@ -26,7 +26,7 @@ Jon Meyer,4.474E+11,Lasher,Quay 4
 Eva Lind,+44 161 496 0123,Planner,Operations`;
 
 const server = await siteForThisFile({settings: {smsPolicy: DEFAULT_SMS_POLICY}});
-const browser = await browserForThisFile();
+const openDashboard = await dashboardForThisFile();
 const priya = await demoPerson(server, 'priya');
 const {admin: founder} = await companyOf(server, 0);
 
@@ -75,7 +75,7 @@ it.each([
   ['audit-log-empty', founder, 'audit-log'],
   ['settings', priya, 'settings'],
 ])('%s', async (name, visitor, path) => {
-  const page = await openDashboard(browser, visitor, path);
+  const page = await openDashboard(visitor, path);
   await untilLoaded(page);
   await shoot(page, name);
 });
@@ -85,7 +85,7 @@ it.each([
   ['employee-devices', 'employees', 'Priya Nair', 'Devices'],
   ['employee-deactivate', 'employees', 'Ana Costa', 'Deactivate'],
 ])('%s', async (name, path, row, action) => {
-  const page = await openDashboard(browser, priya, path);
+  const page = await openDashboard(priya, path);
   await chooseAction(page, row, action);
   await shoot(page, name);
 });
@@ -97,7 +97,7 @@ it.each([
   ['channel-new', 'channels', ['New channel', 'Add all 16']],
   ['erase', 'deletion-requests', ['Erase data']],
 ])('%s', async (name, path, buttons) => {
-  const page = await openDashboard(browser, priya, path);
+  const page = await openDashboard(priya, path);
   for (const button of buttons) {
     await press(page, button);
   }
@@ -105,7 +105,7 @@ it.each([
 });
 
 it('code', async () => {
-  const page = await openDashboard(browser, server, 'start');
+  const page = await openDashboard(server, 'start');
   await fillIn(page, {
     'Company name': 'Fell Haulage',
     'Your name': 'Jo Fell',
@@ -117,7 +117,7 @@ it('code', async () => {
 });
 
 it('an import from start to finish', async () => {
-  const page = await openDashboard(browser, priya, 'employees/import');
+  const page = await openDashboard(priya, 'employees/import');
   await chooseFile(page, 'staff-2019.xls', STAFF_LIST);
   await page.getByRole('alert').waitFor();
   await shoot(page, 'import-refused');
@@ -137,7 +137,7 @@ it('an import from start to finish', async () => {
 });
 
 it('loading, failed and offline', async () => {
-  const page = await openDashboard(browser, priya);
+  const page = await openDashboard(priya);
   await page.route('**/admin/groups', () => {});
   await page.getByRole('link', {name: 'Groups', exact: true}).click();
   await shoot(page, 'loading');

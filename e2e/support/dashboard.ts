@@ -1,29 +1,44 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {readFile} from 'node:fs/promises';
-import type {Browser, Locator, Page} from 'playwright-core';
+import type {Locator, Page} from 'playwright-core';
+import {afterEach, expect} from 'vitest';
 
 import {SESSION_COOKIE} from '@earshot/server/src/http/access';
 import type {HttpClient} from '@earshot/server/testing/httpClient';
 
-import {openPage} from './stage';
+import {browserForThisFile} from './stage';
 
-/** Opens a page of the dashboard, signed in if the visitor has a session. */
-export async function openDashboard(
-  browser: Browser,
-  {url, token}: Pick<HttpClient, 'url' | 'token'>,
-  path = '',
-): Promise<Page> {
-  const page = await openPage(browser, {
-    baseURL: `${url}/dashboard/`,
-    viewport: {width: 1280, height: 800},
-    reducedMotion: 'reduce',
+type Visitor = Pick<HttpClient, 'url' | 'token'>;
+
+/**
+ * Gives a function that opens a page of the dashboard, signed in if the visitor has a session.
+ * A file's tests take turns in one tab, wiped for each, which is five times quicker than a new one.
+ */
+export async function dashboardForThisFile(): Promise<
+  (visitor: Visitor, path?: string) => Promise<Page>
+> {
+  const browser = await browserForThisFile();
+  const page = await browser.newPage({
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  if (token) {
-    await page.context().addCookies([{name: SESSION_COOKIE, value: token, url}]);
-  }
-  await page.goto(`./${path}`);
-  return page;
+  await page.addInitScript(() => localStorage.clear());
+  const uncaught: Error[] = [];
+  page.on('pageerror', error => uncaught.push(error));
+  afterEach(() => expect(uncaught.splice(0)).toEqual([]));
+
+  return async ({url, token}, path = '') => {
+    const context = page.context();
+    await page.unrouteAll();
+    await page.setViewportSize({width: 1280, height: 800});
+    await page.emulateMedia({media: 'screen', colorScheme: 'light', reducedMotion: 'reduce'});
+    await context.setOffline(false);
+    await context.clearCookies();
+    await context.addCookies(token ? [{name: SESSION_COOKIE, value: token, url}] : []);
+    await page.goto(`${url}/dashboard/${path}`);
+    return page;
+  };
 }
 
 export async function press(within: Page | Locator, name: string): Promise<void> {

@@ -3,6 +3,7 @@ import type {ComponentProps, ReactElement, ReactNode} from 'react';
 
 import {Dialog} from './Dialog';
 import {Failure} from './Failure';
+import classes from './FormDialog.module.css';
 
 interface Props {
   title: string;
@@ -38,15 +39,17 @@ export function FormDialog({
       <form noValidate onSubmit={onSubmit}>
         <Stack>
           {children}
-          <Failure error={error} />
-          <Group justify="end" gap={8} mt={4}>
-            <Button variant="default" onClick={onClose}>
-              Cancel
-            </Button>
-            <Button type="submit" loading={isSaving}>
-              {submitLabel}
-            </Button>
-          </Group>
+          <Stack className={classes.footer}>
+            <Failure error={error} />
+            <Group justify="end" gap={8}>
+              <Button variant="default" onClick={onClose}>
+                Cancel
+              </Button>
+              <Button type="submit" loading={isSaving}>
+                {submitLabel}
+              </Button>
+            </Group>
+          </Stack>
         </Stack>
       </form>
     </Dialog>
