@@ -28,7 +28,7 @@ interface DemoFile {
   body?: string;
 }
 
-export const samplePath = (name: string): string => projectPath('dev/src/demo/samples', name);
+const samplePath = (name: string): string => projectPath('dev/src/demo/samples', name);
 
 async function share(
   services: Services,

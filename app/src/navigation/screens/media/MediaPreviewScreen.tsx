@@ -1,10 +1,9 @@
-import {type NavigationAction, usePreventRemove} from '@react-navigation/native';
 import {type ReactNode, useEffect, useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {AboveKeyboard} from '../../../components/layout/AboveKeyboard';
 import {StackPage} from '../../../components/layout/StackPage';
-import {ConfirmSheet} from '../../../components/sheets/ConfirmSheet';
+import {LeaveGuard} from '../../../components/sheets/LeaveGuard';
 import {useSession} from '../../../contexts/SessionContext';
 import {useAction} from '../../../hooks/useAction';
 import {type Draft, discardDraft} from '../../../media/drafts';
@@ -21,7 +20,6 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
   const chatTitle = useAppSelector(state => selectChatTitle(state, conversationId));
   const [drafts, setDrafts] = useState(picked);
   const [caption, setCaption] = useState('');
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const remove = (draft: Draft): void => setDrafts(left => left.filter(each => each !== draft));
   const isDone = drafts.length === 0;
 
@@ -34,9 +32,6 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
     }
   });
 
-  usePreventRemove(!isDone && (send.isBusy || caption.trim() !== ''), ({data}) =>
-    setLeaving(send.isBusy ? null : data.action),
-  );
   useEffect(() => (isDone ? navigation.goBack() : undefined), [isDone, navigation]);
   useEffect(
     () => () => picked.forEach(draft => discardDraft(session.services.media, draft)),
@@ -63,15 +58,7 @@ export function MediaPreviewScreen({navigation, route}: ScreenProps<'MediaPrevie
           onSend={send.run}
         />
       </AboveKeyboard>
-      {leaving && (
-        <ConfirmSheet
-          title="Discard this message?"
-          message="It has not been sent, and the caption will be lost."
-          confirmLabel="Discard"
-          onConfirm={async () => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      {!isDone && (send.isBusy || caption.trim() !== '') && <LeaveGuard subject="message" />}
     </StackPage>
   );
 }

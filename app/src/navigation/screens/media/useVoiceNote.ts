@@ -1,4 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {SECOND_MS} from '@earshot/protocol';
 
@@ -36,12 +37,12 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
   }
 
   async function start(): Promise<void> {
-    // The system's question lifts the finger, so recording begins with the next press.
-    if (!(await session.services.permissions.has('microphone'))) {
-      await ensurePermission(session, 'microphone');
+    if (!(await ensurePermission(session, 'microphone'))) {
       return;
     }
     current.current ??= new VoiceNote(session, next => current.current && setProgress(next));
+    // Typing would replace the button, and the recording with it.
+    Keyboard.dismiss();
     session.services.haptics.play('tap');
     await current.current.started.catch(async () => {
       await takeNote()?.discard();
@@ -49,9 +50,9 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
     });
   }
 
-  async function send(note: VoiceNote | null): Promise<void> {
-    if (!note || note.elapsedMs < SHORTEST_NOTE_MS) {
-      await note?.discard();
+  async function send(note: VoiceNote): Promise<void> {
+    if (note.elapsedMs < SHORTEST_NOTE_MS) {
+      await note.discard();
       throw new Refused(TOO_SHORT);
     }
     await sendDraft(session, conversationId, await note.stop());
@@ -60,7 +61,12 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
   return {
     progress,
     start: () => attempt(start()),
-    send: () => attempt(send(takeNote())),
+    send() {
+      const note = takeNote();
+      if (note) {
+        attempt(send(note));
+      }
+    },
     cancel() {
       session.services.haptics.play('warning');
       void takeNote()?.discard();

@@ -27,5 +27,6 @@ export function MediaContent(props: MediaContentProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: {width: 256, maxWidth: '100%'},
+  // The width that it asks for. It then fills the bubble, which a caption may have widened.
+  content: {width: 256, minWidth: '100%', maxWidth: '100%'},
 });

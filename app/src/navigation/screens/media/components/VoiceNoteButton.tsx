@@ -1,6 +1,7 @@
 import {type ReactNode, useState} from 'react';
 import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 
+import {LeaveGuard} from '../../../../components/sheets/LeaveGuard';
 import {useSession} from '../../../../contexts/SessionContext';
 import {SIZES} from '../../../../theme/sizes';
 import {useVoiceNote} from '../useVoiceNote';
@@ -54,6 +55,7 @@ export function VoiceNoteButton({conversationId}: VoiceNoteButtonProps): ReactNo
   return (
     <>
       {progress && <RecordingBar progress={progress} isHeld={hold !== null} onCancel={cancel} />}
+      {progress && <LeaveGuard subject="voice note" />}
       <View
         accessible
         role="button"
