@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import type {Employee, EmployeeStatus} from './accounts';
-import {type Instant, lineField, nameField, optionalLineField} from './fields';
+import {type Instant, nameField, optionalLineField} from './fields';
 import {countryField} from './phoneNumber';
 
 const statusField = z.enum(['invited', 'active', 'deactivated']);
@@ -35,29 +35,14 @@ export type EmployeeChange = z.input<typeof employeeChangeRequest>;
 
 export type InvitationState = 'queued' | 'sent' | 'failed';
 
+/** `GET /admin/employees` answers `{employees}`: all of them, by name. */
 export interface AdminEmployee extends Employee {
   invitation: {state: InvitationState; at: Instant} | null;
   lockedUntil: Instant | null;
   pendingPhoneE164: string | null;
 }
 
-/** The query of `GET /admin/employees`, answered by `StaffPage`. With none, it lists everyone. */
-export const staffQuery = z.object({
-  search: lineField.optional(),
-  status: statusField.optional(),
-  offset: z.coerce.number().int().min(0).optional(),
-  limit: z.coerce.number().int().min(1).optional(),
-});
-export type StaffQuery = z.output<typeof staffQuery>;
-
 export type StaffCounts = Record<EmployeeStatus, number>;
-
-export interface StaffPage {
-  /** By name. */
-  employees: AdminEmployee[];
-  /** Of everyone who matches the search. */
-  counts: StaffCounts;
-}
 
 /** `PATCH /admin/company`, answered by `{company}`. */
 export const companyChangeRequest = z.object({name: nameField, country: countryField}).partial();

@@ -5,7 +5,6 @@ import {
   employeeChangeRequest,
   idField,
   newEmployeeRequest,
-  staffQuery,
 } from '@earshot/protocol';
 
 import {describeCaller} from '../auth/describeCaller';
@@ -37,7 +36,7 @@ function addEmployeeRoutes(services: Services, signedIn: Router): void {
 
 function addAdminRoutes(services: Services, admin: Router): void {
   admin.get('/employees', async (req, res) => {
-    res.json(await listStaff(services, callerOf(res), staffQuery.parse(req.query)));
+    res.json(await listStaff(services, callerOf(res)));
   });
   admin.post('/employees', async (req, res) => {
     const person = newEmployeeRequest.parse(req.body);
