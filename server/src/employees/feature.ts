@@ -35,8 +35,8 @@ function addEmployeeRoutes(services: Services, signedIn: Router): void {
 }
 
 function addAdminRoutes(services: Services, admin: Router): void {
-  admin.get('/employees', async (req, res) => {
-    res.json(await listStaff(services, callerOf(res)));
+  admin.get('/employees', async (_req, res) => {
+    res.json({employees: await listStaff(services, callerOf(res))});
   });
   admin.post('/employees', async (req, res) => {
     const person = newEmployeeRequest.parse(req.body);
