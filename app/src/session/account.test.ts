@@ -3,6 +3,7 @@ import {AxiosError, type AxiosResponse} from 'axios';
 
 import {type LinkProxy, startLinkProxy} from '@earshot/dev/src/network/linkProxy';
 
+import {anaTalkingToBen, callOn} from '../../testing/calls';
 import {type Phone, phoneOf, startPhone} from '../../testing/phone';
 import {workplaceOf} from '../../testing/realServer';
 import {databaseDump, deactivate, expire, untilSignedOut} from '../../testing/sessionEnds';
@@ -221,6 +222,14 @@ describe('nothing is wiped', () => {
 
     expect(await whatIsLeftOn(await phone.restart())).toEqual(EVERYTHING);
   });
+});
+
+it('hangs up when it signs out during a call', async () => {
+  const {ana, ben} = await anaTalkingToBen();
+
+  await ana.runtime.account.signOut();
+
+  await waitFor(() => expect(callOn(ben).phase).toBe('ended'));
 });
 
 describe('signing out while offline', () => {

@@ -75,6 +75,7 @@ export class Account {
 
   signOut(): Promise<void> {
     return this.inTurn(async () => {
+      this.session?.calls.hangUp();
       await this.leave();
       this.checkWithServer();
     });

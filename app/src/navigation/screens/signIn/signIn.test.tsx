@@ -2,24 +2,14 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {startLinkProxy} from '@earshot/dev/src/network/linkProxy';
 import {CODE_LOCK_MS, CODE_RESEND_WAIT_MS, MAX_WRONG_CODES} from '@earshot/protocol';
-import type * as Companies from '@earshot/server/testing/company';
 
-import {type Phone, newPhone, phoneOf} from '../testing/phone';
-import {importOutsideJest, workplaceOf} from '../testing/realServer';
-import {renderApp} from '../testing/renderApp';
-import {databaseDump, deactivate, expire, untilSignedOut} from '../testing/sessionEnds';
-import {FIRST_RUN_PERMISSIONS} from './permissions/firstRun';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name, disabled: false}));
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-const heading = (name: string) => screen.findByRole('heading', {name});
-
-async function unusedPhoneNumber() {
-  const companies = await importOutsideJest<typeof Companies>('@earshot/server/testing/company.ts');
-  return companies.unusedPhoneNumber();
-}
+import {signedIn, unusedPhoneNumber, writeTo} from '../../../../testing/accountScreens';
+import {type Phone, newPhone} from '../../../../testing/phone';
+import {workplaceOf} from '../../../../testing/realServer';
+import {renderApp} from '../../../../testing/renderApp';
+import {fillIn, heading, press} from '../../../../testing/screenActions';
+import {databaseDump, deactivate, expire, untilSignedOut} from '../../../../testing/sessionEnds';
+import {FIRST_RUN_PERMISSIONS} from '../../../permissions/firstRun';
 
 /** An invited employee, looking at Sign-in on a new phone. */
 async function atSignIn(prepare?: (phone: Phone) => void) {
@@ -36,8 +26,8 @@ async function atSignIn(prepare?: (phone: Phone) => void) {
 }
 
 async function sendCode(companyCode: string, number: string) {
-  await type('Company ID', companyCode);
-  await type('Mobile number', number);
+  await fillIn('Company ID', companyCode);
+  await fillIn('Mobile number', number);
   await press('Send code');
 }
 
@@ -49,31 +39,10 @@ async function atCode(prepare?: (phone: Phone) => void) {
   return {...scene, code, wrongCode: code === '000000' ? '111111' : '000000'};
 }
 
-async function signedIn() {
-  const workplace = await workplaceOf(2);
-  const [ana, ben] = workplace.people;
-  const phone = await phoneOf(workplace, ana);
-  renderApp(phone);
-  await heading('Chats');
-  return {workplace, ana, ben, phone};
-}
-
-async function atSettings() {
-  const scene = await signedIn();
-  await press('Settings');
-  await heading('Settings');
-  return scene;
-}
-
-async function sendText({session}: Phone, employeeId: string, body: string) {
-  const conversationId = await session.messenger.openDirect(employeeId);
-  await session.messenger.send({conversationId, kind: 'text', body});
-}
-
 it('acceptance check 1: the right code opens an empty Chats, and the employee becomes active', async () => {
   const {server, employee, code} = await atCode();
 
-  await type('Code', code);
+  await fillIn('Code', code);
 
   expect(
     await screen.findByText('No conversations yet — start one from the directory.'),
@@ -93,7 +62,7 @@ it('acceptance check 2: an uninvited number is refused, and gets no SMS', async 
 
 it('acceptance check 12: a deactivated employee is signed out at the next sync, and their messages are removed', async () => {
   const {workplace, ana, ben, phone} = await signedIn();
-  await sendText(phone, ben.id, 'Gate code 4711');
+  await writeTo(phone, ben.id, 'Gate code 4711');
   await screen.findByText(/Gate code 4711/);
   phone.services.network.set({isConnected: false});
   await deactivate(workplace, ana.id);
@@ -140,7 +109,7 @@ describe('Sign-in', () => {
   it("changes the country from the phone's own to one that is searched for", async () => {
     await atSignIn();
     await press('Country, +44');
-    await type('Country or calling code', 'portu');
+    await fillIn('Country or calling code', 'portu');
 
     await press('Portugal, +351', 'radio');
 
@@ -178,7 +147,7 @@ describe('Code', () => {
   async function lockedOut() {
     const scene = await atCode();
     for (let triesLeft = MAX_WRONG_CODES - 1; triesLeft >= 0; triesLeft -= 1) {
-      await type('Code', scene.wrongCode);
+      await fillIn('Code', scene.wrongCode);
       await screen.findByText(triesLeft ? `Wrong code. ${triesLeft} ` : 'Try again in', {
         exact: false,
       });
@@ -189,7 +158,7 @@ describe('Code', () => {
   it('says how many tries are left', async () => {
     const {wrongCode} = await atCode();
 
-    await type('Code', wrongCode);
+    await fillIn('Code', wrongCode);
 
     expect(await screen.findByText('Wrong code. 4 tries left.')).toBeOnTheScreen();
   });
@@ -229,7 +198,7 @@ describe('Permissions', () => {
     const scene = await atCode(({services}) =>
       FIRST_RUN_PERMISSIONS.forEach(kind => services.permissions.unasked.add(kind)),
     );
-    await type('Code', scene.code);
+    await fillIn('Code', scene.code);
     return scene;
   }
 
@@ -268,130 +237,8 @@ describe('Permissions', () => {
     await sendCode(company.code, number);
     await heading('Enter your code');
 
-    await type('Code', server.sms.lastCodeTo(number));
+    await fillIn('Code', server.sms.lastCodeTo(number));
 
     expect(await heading('Chats')).toBeOnTheScreen();
-  });
-});
-
-describe('a new number from the administrator', () => {
-  async function offeredNewNumber() {
-    const {workplace, ana, phone} = await signedIn();
-    const number = await unusedPhoneNumber();
-    await workplace.admin.patch(`/admin/employees/${ana.id}`, {phone: number});
-    await heading('Is this your new number?');
-    const account = async () => (await ana.get('/me')).body;
-    return {server: workplace.server, ana, phone, number, account};
-  }
-
-  it('takes effect with the code that is sent to it', async () => {
-    const {server, number, account} = await offeredNewNumber();
-    await press('Send a code to it');
-    await heading('Enter your code');
-
-    await type('Code', server.sms.lastCodeTo(number));
-
-    await waitFor(async () => expect((await account()).employee.phoneE164).toBe(number));
-  });
-
-  it('can be turned down', async () => {
-    const {ana, account} = await offeredNewNumber();
-
-    await press('This is not my number');
-
-    await waitFor(async () =>
-      expect(await account()).toMatchObject({
-        employee: {phoneE164: ana.employee.phoneE164},
-        pendingPhoneE164: null,
-      }),
-    );
-  });
-});
-
-describe('Settings', () => {
-  it.each([
-    ['Notification sounds', {notificationSounds: false}],
-    ['Data saver', {dataSaver: true}],
-    ['Stay reachable', {stayReachable: false}],
-  ])('switches %s', async (name, changed) => {
-    const {phone} = await atSettings();
-
-    await press(name, 'switch');
-
-    expect(phone.state.settings).toMatchObject(changed);
-  });
-
-  it('signs out', async () => {
-    await atSettings();
-    await press('Sign out');
-
-    await press('Sign out of this phone');
-
-    expect(await heading('Welcome to Earshot')).toBeOnTheScreen();
-  });
-
-  it('warns of unsent messages before signing out', async () => {
-    const {ben, phone} = await atSettings();
-    phone.services.network.set({isConnected: false});
-    await sendText(phone, ben.id, 'On my way');
-
-    await press('Sign out');
-
-    expect(await screen.findByText(/1 message has not been sent yet/)).toBeOnTheScreen();
-  });
-
-  it('signs another of my devices out', async () => {
-    const {ana} = await atSettings();
-    const lost = await ana.onAnotherPhone();
-    await press('Signed-in devices');
-    await press('Sign out Unnamed device');
-
-    await press('Sign it out');
-
-    await waitFor(async () => expect((await lost.get('/me')).status).toBe(401));
-  });
-
-  it('sends a deletion request to the administrator', async () => {
-    await atSettings();
-    await press('Request data deletion');
-
-    await press('Send request');
-
-    expect(await screen.findByText('Data deletion requested')).toBeOnTheScreen();
-  });
-});
-
-describe('a fault', () => {
-  afterEach(() => jest.mocked(console.error).mockRestore?.());
-
-  it('in a screen is reported, and Restart brings the app back', async () => {
-    const {phone} = await signedIn();
-    const fault = new Error('No version');
-    jest.spyOn(console, 'error').mockImplementation();
-    Object.defineProperty(phone.services.signIn, 'appVersion', {
-      get() {
-        throw fault;
-      },
-    });
-    await press('Settings');
-
-    await press('Restart Earshot');
-
-    expect(await heading('Chats')).toBeOnTheScreen();
-    expect(phone.services.crashReports.reported.splice(0)).toEqual([fault]);
-  });
-
-  it('in the database can be left behind by starting afresh', async () => {
-    const workplace = await workplaceOf(1);
-    const phone = await phoneOf(workplace, workplace.people[0]);
-    const fault = new Error('file is not a database');
-    jest.spyOn(phone.services.sqlite, 'open').mockRejectedValue(fault);
-    renderApp(await phone.restart());
-    await press('Start afresh');
-
-    await press('Erase and sign out');
-
-    expect(await heading('Welcome to Earshot')).toBeOnTheScreen();
-    expect(phone.services.crashReports.reported.splice(0)).toEqual([fault]);
   });
 });
