@@ -22,10 +22,6 @@ import {selectChat} from '../../../redux/chatsSlice';
 const lastMessageOn = (phone: Phone, chatId: string) =>
   selectChat(phone.state, chatId)!.lastMessage!;
 
-function tickTurnsRead(phone: Phone, chatId: string): Promise<void> {
-  return phone.until(state => selectChat(state, chatId)?.lastMessage?.tick === 'read');
-}
-
 /** Ana is looking at a text that she has sent, and that Ben's phone has stored. */
 async function deliveredText(text: string) {
   const chat = await directChat('Morning');
@@ -50,7 +46,7 @@ describe('sending', () => {
     screen.unmount();
     await openChat(ben, 'Ana Costa');
     expect(await screen.findByText('Berth 2 is clear')).toBeOnTheScreen();
-    await tickTurnsRead(ana, chatId);
+    await waitFor(() => expect(lastMessageOn(ana, chatId).tick).toBe('read'));
 
     screen.unmount();
     await openChat(ana, 'Ben Okoro');

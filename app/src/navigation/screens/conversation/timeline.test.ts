@@ -8,13 +8,8 @@ function text(senderId: string, dayAndTime: string): ChatMessage {
 
 /** Each row as a word: the sender where a run starts, and "…" where it goes on. */
 function outline(messages: ChatMessage[], thread: Partial<Thread> = {}): string[] {
-  const rows = timelineOf({
-    messages,
-    hasOlder: false,
-    hasNewer: false,
-    firstUnreadId: null,
-    ...thread,
-  });
+  const whole = {messages, hasOlder: false, hasNewer: false, firstUnreadId: null, ...thread};
+  const rows = timelineOf(whole, new Set());
   return rows.map(row => {
     if (row.type !== 'message') {
       return row.type;

@@ -29,8 +29,14 @@ function isOnLaterDay(message: ChatMessage, latestMs: number): boolean {
   return createdMs > latestMs && !isSameDay(createdMs, latestMs);
 }
 
-/** A thread's messages, with a line at each new day and above the first unread one. */
-export function timelineOf({messages, hasOlder, firstUnreadId}: Thread): TimelineRow[] {
+/**
+ * A thread's messages, with a line at each new day and above the first unread one. A message that
+ * has been the top one keeps its sender's name, so that no row shrinks as a page loads above it.
+ */
+export function timelineOf(
+  {messages, hasOlder, firstUnreadId}: Thread,
+  formerTopIds: ReadonlySet<string>,
+): TimelineRow[] {
   const rows: TimelineRow[] = [];
   // The first day may have begun on an older page. A line that moved would take the list with it.
   let latestMs = hasOlder && messages[0] ? Date.parse(messages[0].createdAt) : 0;
@@ -42,7 +48,7 @@ export function timelineOf({messages, hasOlder, firstUnreadId}: Thread): Timelin
     if (message.id === firstUnreadId) {
       rows.push({type: 'unread', key: UNREAD_LINE_KEY});
     }
-    const startsRun = !continuesRun(rows.at(-1), message);
+    const startsRun = formerTopIds.has(message.id) || !continuesRun(rows.at(-1), message);
     rows.push({type: 'message', key: message.id, message, startsRun});
   }
   return rows;

@@ -1,13 +1,14 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
-import {type ReactNode, useCallback, useMemo, useRef, useState} from 'react';
+import {type ReactNode, useCallback, useRef, useState} from 'react';
 import {type NativeScrollEvent, StyleSheet} from 'react-native';
 
 import {useSession} from '../../../../contexts/SessionContext';
 import type {Chat, Thread} from '../../../../messenger/types';
-import {type TimelineRow, UNREAD_LINE_KEY, startIndexOf, timelineOf} from '../timeline';
+import {type TimelineRow, UNREAD_LINE_KEY, startIndexOf} from '../timeline';
 import {useOlderMessages} from '../useOlderMessages';
 import {useOnSend} from '../useOnSend';
 import {useReadReceipts} from '../useReadReceipts';
+import {useTimeline} from '../useTimeline';
 import {DayLine} from './DayLine';
 import {JumpToLatest} from './JumpToLatest';
 import {MessageRow} from './MessageRow';
@@ -38,7 +39,7 @@ function isAwayFromEnd({
 export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactNode {
   const {messenger, inBackground} = useSession();
   const list = useRef<FlashListRef<TimelineRow>>(null);
-  const rows = useMemo(() => timelineOf(thread), [thread]);
+  const rows = useTimeline(thread);
   const older = useOlderMessages(chat.id);
   const onRowsShown = useReadReceipts();
   const [isAway, setIsAway] = useState(false);
