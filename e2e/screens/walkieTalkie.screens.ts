@@ -48,6 +48,43 @@ async function show(page: Page, text: string, name: string) {
 const openTab = (page: Page, name: string) => page.getByRole('tab', {name}).click();
 const closeSheet = (page: Page) => page.mouse.click(200, 4);
 
+it('history and who heard it', async () => {
+  const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
+  await openChannel(ana, 'Quay 4 cranes');
+  await pressButton(ana, 'History');
+  await show(ana, 'heard by all', 'history');
+
+  await ana.getByRole('button', {name: /You.*heard by 5 of 7/}).click();
+  await show(ana, 'Heard later 1', 'who-heard-it');
+});
+
+it('a channel in each state', async () => {
+  const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
+  const marek = await radioOf('marek');
+  const lena = await radioOf('lena');
+  await radioOf('priya');
+  await openChannel(ana, 'Quay 4 cranes');
+  await show(ana, 'Channel is clear', 'free');
+  await whileSpeaking(marek, () => show(ana, 'Marek Nowak is speaking', 'busy'));
+  await ana.getByText('Channel is clear').waitFor();
+
+  await holdButton(ana, 'Talk');
+  await ana.getByText('0:06 of 1:00').waitFor();
+  await show(ana, 'You are speaking', 'on-air');
+  await whileSpeaking(lena, () => show(ana, 'An emergency cut you off', 'cut-off'), true);
+  await ana.mouse.up();
+
+  await holdButton(ana, 'Emergency');
+  await show(ana, 'You are speaking', 'emergency');
+  await ana.mouse.up();
+
+  await ana.getByRole('button', {name: /of \d+ listening/}).click();
+  await show(ana, 'Not listening', 'listeners');
+  await closeSheet(ana);
+  await ana.context().setOffline(true);
+  await show(ana, 'Talk needs a connection', 'offline');
+});
+
 it('the tab, the live bar and the alerts', async () => {
   const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
   const marek = await radioOf('marek');
@@ -67,40 +104,6 @@ it('the tab, the live bar and the alerts', async () => {
   );
   await openTab(ana, 'Walkie-talkie');
   await whileSpeaking(tom, () => show(ana, 'Emergency', 'emergency-alert'), true);
-});
-
-it('a channel in each state', async () => {
-  const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
-  const [marek, lena] = [await radioOf('marek'), await radioOf('lena'), await radioOf('priya')];
-  await openChannel(ana, 'Quay 4 cranes');
-  await show(ana, 'Channel is clear', 'free');
-
-  await holdButton(ana, 'Talk');
-  await ana.getByText('0:06 of 1:00').waitFor();
-  await show(ana, 'You are speaking', 'on-air');
-  await whileSpeaking(lena, () => show(ana, 'An emergency cut you off', 'cut-off'), true);
-  await ana.mouse.up();
-  await whileSpeaking(marek, () => show(ana, 'Marek Nowak is speaking', 'busy'));
-
-  await holdButton(ana, 'Emergency');
-  await show(ana, 'You are speaking', 'emergency');
-  await ana.mouse.up();
-
-  await ana.getByRole('button', {name: /of \d+ listening/}).click();
-  await show(ana, 'Not listening', 'listeners');
-  await closeSheet(ana);
-  await ana.context().setOffline(true);
-  await show(ana, 'Talk needs a connection', 'offline');
-});
-
-it('history and who heard it', async () => {
-  const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
-  await openChannel(ana, 'Quay 4 cranes');
-  await pressButton(ana, 'History');
-  await show(ana, 'heard by all', 'history');
-
-  await ana.getByRole('button', {name: /You.*heard by 5 of 7/}).click();
-  await show(ana, 'Heard later 1', 'who-heard-it');
 });
 
 it('with nothing to show, or no way to load it', async () => {

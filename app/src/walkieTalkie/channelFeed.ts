@@ -1,9 +1,15 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {Mutex} from 'async-mutex';
 
-import type {ChannelTarget, MemberChannel, TransmissionRef} from '@earshot/protocol';
+import {
+  type ChannelTarget,
+  type MemberChannel,
+  SECOND_MS,
+  type TransmissionRef,
+} from '@earshot/protocol';
 
 import {fetchChannels, fetchTransmissions, openChannel} from '../apis/channels';
+import type {Cancel} from '../device/types';
 import {
   audienceChanged,
   channelChanged,
@@ -23,6 +29,7 @@ import type {SessionCore} from '../session/sessionCore';
 import {readRecord, writeRecord} from '../storage/records';
 
 const RECORD_NAME = 'channels';
+const RETRY_MS = 10 * SECOND_MS;
 
 function latestUnheardEmergency({floor, missed}: MemberChannel): TransmissionRef[] {
   const unheard = floor.speakerId === null ? missed : [...missed, floor];
@@ -33,13 +40,15 @@ function latestUnheardEmergency({floor, missed}: MemberChannel): TransmissionRef
 export class ChannelFeed {
   private readonly eventsDuringFetches = new Set<UnknownAction[]>();
   private readonly refreshes = new Mutex();
+  private cancelRetry: Cancel | undefined;
 
   constructor(
     private readonly core: SessionCore,
     private readonly onUnheardEmergency: (emergency: TransmissionRef) => void,
   ) {
     const {socket, store, employeeId} = core;
-    socket.on('session.ready', () => core.inBackground(this.refresh()));
+    core.onClose(() => this.cancelRetry?.());
+    socket.on('session.ready', () => this.catchUp());
     socket.on('down', () => this.apply(liveStateLost()));
     socket.on('ptt.floor', floor => this.apply(floorChanged(floor)));
     socket.on('ptt.audience', audience => this.apply(audienceChanged(audience)));
@@ -51,7 +60,10 @@ export class ChannelFeed {
     socket.on('channel.changed', channel => {
       const isNew = !selectChannel(store.getState(), channel.id);
       this.apply(channelChanged(channel));
-      core.inBackground(isNew ? this.refresh() : this.save());
+      if (isNew) {
+        this.catchUp();
+      }
+      core.inBackground(this.save());
     });
     socket.on('channel.removed', ({channelId}) => this.remove(channelId));
     socket.on('error', ({event, code, channelId}) => {
@@ -97,6 +109,19 @@ export class ChannelFeed {
 
   private get channels(): MemberChannel[] {
     return Object.values(selectChannelsById(this.core.store.getState()));
+  }
+
+  /** A refresh that nobody is watching, so it tries again by itself. */
+  private catchUp(): void {
+    const {socket, services, inBackground} = this.core;
+    const refreshing = this.refresh();
+    inBackground(refreshing);
+    refreshing.catch(() => {
+      this.cancelRetry?.();
+      if (socket.isReady) {
+        this.cancelRetry = services.clock.after(RETRY_MS, () => this.catchUp());
+      }
+    });
   }
 
   private apply(event: UnknownAction): void {

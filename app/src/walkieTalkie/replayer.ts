@@ -2,7 +2,6 @@ import type {TransmissionRef} from '@earshot/protocol';
 
 import {fetchRecording} from '../apis/channels';
 import {Refused} from '../apis/failure';
-import {ON_A_CALL} from '../media/audioTurn';
 import {noLongerMissed} from '../redux/channelsSlice';
 import {replayChanged} from '../redux/talkSlice';
 import type {SessionCore} from '../session/sessionCore';
@@ -47,6 +46,7 @@ export class Replayer {
     this.core.store.dispatch(replayChanged(null));
   }
 
+  /** Answers whether to go on to the next. */
   private async playOne(transmission: TransmissionRef, signal: AbortSignal): Promise<boolean> {
     const {http, store, services} = this.core;
     store.dispatch(replayChanged(transmission.transmissionId));
@@ -60,7 +60,7 @@ export class Replayer {
       return true;
     }
     if (this.queue.isHushed) {
-      throw new Refused(ON_A_CALL);
+      throw new Refused({code: 'on_a_call', message: 'You can play this after your call'});
     }
     const clip = new Clip({...transmission, isLive: false});
     frames.forEach(frame => clip.push(frame));

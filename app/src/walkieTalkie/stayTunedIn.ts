@@ -5,7 +5,7 @@ import {selectListeningIds} from '../redux/listeningSlice';
 import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 
-export const JOIN_RETRY_MS = 3 * SECOND_MS;
+const JOIN_RETRY_MS = 3 * SECOND_MS;
 
 /** Keeps the server's idea of what this phone listens to in step with the Listen switches. */
 export function stayTunedIn({socket, store, services, onClose}: SessionCore): void {

@@ -42,12 +42,10 @@ export class Transmitter {
   }
 
   async press(channelId: string, isEmergency: boolean): Promise<void> {
-    const {permissions, random} = this.core.services;
-    const pressId = random.uuid();
+    const pressId = this.core.services.random.uuid();
     this.heldPressId = pressId;
-    // The system's question takes the finger away. An emergency alerts everyone even with no voice.
-    if (!isEmergency && !(await permissions.has('microphone'))) {
-      await ensurePermission(this.core, 'microphone');
+    // An emergency alerts everyone even if there is no microphone to speak into.
+    if (!isEmergency && !(await ensurePermission(this.core, 'microphone'))) {
       return;
     }
     await this.finish('released');

@@ -55,11 +55,7 @@ describe("an administrator's channel", () => {
   });
 
   it("leaves its members' phones as it is deleted", async () => {
-    const {
-      admin,
-      channel,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {admin, channel, ana} = await channelOf(server, 1);
 
     await admin.delete(`/admin/channels/${channel.id}`);
 
@@ -67,10 +63,7 @@ describe("an administrator's channel", () => {
   });
 
   it('loses a member who is deactivated', async () => {
-    const {
-      admin,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {admin, ana, ben} = await channelOf(server, 2);
 
     await admin.patch(`/admin/employees/${ben.id}`, {status: 'deactivated'});
 

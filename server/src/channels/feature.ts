@@ -11,7 +11,7 @@ import {Recorder} from './recorder';
 import {addAdminRoutes, addMemberRoutes} from './routes';
 
 const LIVE_SWEEP_MS = SECOND_MS / 2;
-const STORE_RETRY_MS = 2 * SECOND_MS;
+const MENDING_SWEEP_MS = 2 * SECOND_MS;
 
 export function channelsFeature(services: Services): Feature {
   const recorder = new Recorder(services);
@@ -39,9 +39,10 @@ export function channelsFeature(services: Services): Feature {
     },
     sweeps: [
       {name: 'floors', everyMs: LIVE_SWEEP_MS, run: () => floors.sweep()},
+      {name: 'lost floor news', everyMs: MENDING_SWEEP_MS, run: () => floors.mendLostNews()},
       {name: 'audiences', everyMs: LIVE_SWEEP_MS, run: () => audiences.sweep()},
       {name: 'plays', everyMs: LIVE_SWEEP_MS, run: () => plays.store()},
-      {name: 'unstored transmissions', everyMs: STORE_RETRY_MS, run: () => recorder.retry()},
+      {name: 'unstored transmissions', everyMs: MENDING_SWEEP_MS, run: () => recorder.retry()},
       {name: 'old transmissions', everyMs: MINUTE_MS, run: () => deleteOldTransmissions(services)},
     ],
   };

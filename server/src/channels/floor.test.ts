@@ -9,16 +9,14 @@ import {
 } from '@earshot/protocol';
 
 import {serverForThisFile} from '../../testing/serverForThisFile';
-import {takeFloor} from './floorLease';
+import {NEWS_OVERDUE_MS, freeFloor, takeFloor} from './floorLease';
 import {FRAMES_SAID, Radio, WORDS, channelOf} from './testing/channel';
 
 const server = await serverForThisFile();
 
 describe('a press', () => {
   it('tells every member who has the floor, listening or not', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ben.leave();
 
     const {streamId} = await ana.takeFloor();
@@ -27,10 +25,7 @@ describe('a press', () => {
   });
 
   it('is refused while another member holds the floor', async () => {
-    const {
-      channel,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {channel, ana, ben} = await channelOf(server, 2);
     await ana.takeFloor();
 
     ben.press();
@@ -39,10 +34,7 @@ describe('a press', () => {
   });
 
   it("is refused on the speaker's other phone", async () => {
-    const {
-      channel,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {channel, ana} = await channelOf(server, 1);
     const otherPhone = await Radio.connect(await ana.person.onAnotherPhone(), channel.id);
     await ana.takeFloor();
 
@@ -52,18 +44,14 @@ describe('a press', () => {
   });
 
   it('keeps the same stream when the holder repeats it', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     const first = await ana.takeFloor();
 
     expect(await ana.takeFloor()).toEqual(first);
   });
 
   it('gets a new stream each time that it is granted', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     const first = await ana.transmit();
 
     expect((await ana.takeFloor()).streamId).not.toBe(first.streamId);
@@ -72,19 +60,13 @@ describe('a press', () => {
 
 describe('a join', () => {
   it('is answered with a free floor', async () => {
-    const {
-      channel,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {channel, ana} = await channelOf(server, 1);
 
     expect(await ana.join()).toEqual({channelId: channel.id, speakerId: null, streamId: null});
   });
 
   it('in mid-sentence is answered with the stream, whose rest then arrives', async () => {
-    const {
-      channel,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {channel, ana, ben} = await channelOf(server, 2);
     const floor = await ana.takeFloor();
     const latecomer = await Radio.connect(ben.person, channel.id);
 
@@ -98,9 +80,7 @@ describe('a join', () => {
 
 describe('the relay', () => {
   it("passes the holder's frame on unchanged", async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const {streamId} = await ana.takeFloor();
     const frame = {codec: 1, flags: 0, streamId, sequence: 7, payload: new Uint8Array(WORDS)};
 
@@ -110,9 +90,7 @@ describe('the relay', () => {
   });
 
   it('does not echo to the speaker', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
 
     await ana.transmit();
 
@@ -120,9 +98,7 @@ describe('the relay', () => {
   });
 
   it('leaves out a member who is not listening', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ben.leave();
 
     await ana.transmit();
@@ -131,9 +107,7 @@ describe('the relay', () => {
   });
 
   it("drops what someone else sends on the holder's stream", async () => {
-    const {
-      members: [ana, ben, cleo],
-    } = await channelOf(server, 3);
+    const {ana, ben, cleo} = await channelOf(server, 3);
 
     await ben.speak(await ana.takeFloor());
 
@@ -141,9 +115,7 @@ describe('the relay', () => {
   });
 
   it('delivers what was sent before the release, and nothing after it', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const floor = await ana.transmit();
 
     await ana.speak(floor);
@@ -152,9 +124,7 @@ describe('the relay', () => {
   });
 
   it('is not held up by a listener who has stopped reading', async () => {
-    const {
-      members: [ana, ben, cleo],
-    } = await channelOf(server, 3);
+    const {ana, ben, cleo} = await channelOf(server, 3);
     const floor = await ana.takeFloor();
     ben.socket.raw.pause();
 
@@ -164,9 +134,7 @@ describe('the relay', () => {
   });
 
   it('goes on while the database is stuck', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const {streamId} = await ana.takeFloor();
     const {sequelize} = server.services.db;
 
@@ -180,9 +148,7 @@ describe('the relay', () => {
   });
 
   it('passes on no more than a minute of sound, however fast it is sent', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
 
     await ana.speak(await ana.takeFloor(), MAX_TRANSMISSION_FRAMES + 10);
 
@@ -206,10 +172,7 @@ describe('the floor', () => {
     ['disconnects', holder => holder.socket.raw.terminate()],
     ['sends nothing for 4 s', () => server.advance(FLOOR_SILENCE_MS)],
   ])('frees when its holder %s', async (_name, act) => {
-    const {
-      channel,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {channel, ana, ben} = await channelOf(server, 2);
     await ana.takeFloor();
 
     await act(ana);
@@ -222,10 +185,7 @@ describe('the floor', () => {
   });
 
   it('frees when its holder is removed', async () => {
-    const {
-      change,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {change, ana, ben} = await channelOf(server, 2);
     await ana.takeFloor();
 
     await change({memberIds: [ben.id]});
@@ -234,10 +194,7 @@ describe('the floor', () => {
   });
 
   it('frees when its holder is deactivated', async () => {
-    const {
-      admin,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {admin, ana, ben} = await channelOf(server, 2);
     await ana.takeFloor();
 
     await admin.patch(`/admin/employees/${ana.id}`, {status: 'deactivated'});
@@ -246,9 +203,7 @@ describe('the floor', () => {
   });
 
   it('stays with someone who is still talking just short of 60 s', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
 
     await keepTalking(ana, MAX_TRANSMISSION_MS - 1);
 
@@ -256,9 +211,7 @@ describe('the floor', () => {
   });
 
   it('frees at 60 s', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
 
     await keepTalking(ana, MAX_TRANSMISSION_MS);
 
@@ -266,9 +219,7 @@ describe('the floor', () => {
   });
 
   it('is left free by a tap shorter than the grant', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
 
     ana.press();
     ana.release();
@@ -277,9 +228,7 @@ describe('the floor', () => {
   });
 
   it('ignores a release from someone who does not hold it', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const floor = await ana.takeFloor();
 
     ben.release();
@@ -287,11 +236,17 @@ describe('the floor', () => {
     expect(await ben.socket.all('ptt.floor')).toEqual([floor]);
   });
 
+  it('is shown free when a node freed it and failed to say so', async () => {
+    const {channel, ana, ben} = await channelOf(server, 2);
+    await freeFloor(server.services, await ana.takeFloor());
+
+    await server.advance(NEWS_OVERDUE_MS);
+
+    expect(await ben.floorFreed()).toMatchObject({channelId: channel.id});
+  });
+
   it('frees when the node that granted it has died', async () => {
-    const {
-      channel,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {channel, ana, ben} = await channelOf(server, 2);
     const unrenewed = {channelId: channel.id, speakerId: ana.id, streamId: 1, isEmergency: false};
     await takeFloor(server.services, {...unrenewed, transmissionId: randomUUID()});
 
@@ -303,9 +258,7 @@ describe('the floor', () => {
 
 describe('an emergency', () => {
   it('takes the floor from an ordinary speaker, who is told', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ana.takeFloor();
 
     ben.press({isEmergency: true});
@@ -317,9 +270,7 @@ describe('an emergency', () => {
   });
 
   it('silences the speaker whom it displaced', async () => {
-    const {
-      members: [ana, ben, cleo],
-    } = await channelOf(server, 3);
+    const {ana, ben, cleo} = await channelOf(server, 3);
     const displaced = await ana.takeFloor();
     await ben.takeFloor({isEmergency: true});
 
@@ -329,9 +280,7 @@ describe('an emergency', () => {
   });
 
   it('waits for another emergency', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ana.takeFloor({isEmergency: true});
 
     ben.press({isEmergency: true});
@@ -340,9 +289,7 @@ describe('an emergency', () => {
   });
 
   it('alerts a member who is not listening, as ordinary talk does not', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ben.leave();
     await ana.transmit();
 
@@ -352,9 +299,7 @@ describe('an emergency', () => {
   });
 
   it('is marked in the history even if nothing was said', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ana.takeFloor({isEmergency: true});
 
     ana.release();
@@ -363,9 +308,7 @@ describe('an emergency', () => {
   });
 
   it('is written in the audit log', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
 
     await ana.transmit({isEmergency: true});
 

@@ -1,8 +1,16 @@
-import {FLOOR_SILENCE_MS, type Floor, type HeldFloor, type PttChannel} from '@earshot/protocol';
+import {
+  FLOOR_SILENCE_MS,
+  type Floor,
+  type HeldFloor,
+  type PttChannel,
+  SECOND_MS,
+} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
+
+export const NEWS_OVERDUE_MS = 2 * SECOND_MS;
 
 export interface VersionedFloor {
   floor: Floor;
@@ -24,13 +32,13 @@ export const FLOOR_JSON = `CASE WHEN f.speaker_id IS NULL
 const NEXT_VERSION = `version = greatest(f.version + 1, extract(epoch FROM $now::timestamptz) * 1000)`;
 
 // A change brings back whom to tell, so that a press costs one round trip to the database.
-const RETURNING_CHANGE = `RETURNING ${FLOOR_JSON} AS floor, f.version::float8,
+const CHANGE_COLUMNS = `${FLOOR_JSON} AS floor, f.version::float8,
   c.company_id AS "companyId", c.name, c.kind,
   to_json(ARRAY(SELECT employee_id FROM channel_members WHERE channel_id = c.id)) AS "memberIds"`;
 
 const FREE_FLOORS = `UPDATE floors f
   SET ${NEXT_VERSION}, speaker_id = NULL, stream_id = NULL, transmission_id = NULL,
-    is_emergency = NULL, expires_at = NULL
+    is_emergency = NULL, expires_at = $now
   FROM channels c WHERE c.id = f.channel_id`;
 
 /** Answers null unless the caller is a member. */
@@ -70,7 +78,7 @@ export async function takeFloor(
        AND EXISTS (
          SELECT FROM current_channel_members
          WHERE channel_id = $channelId AND employee_id = $speakerId)
-     ${RETURNING_CHANGE}`,
+     RETURNING ${CHANGE_COLUMNS}`,
     {...floor, now, expiresAt},
   );
   return row ?? null;
@@ -84,7 +92,7 @@ export async function freeFloor(
   const [row] = await queryRows<FloorChange>(
     db,
     `${FREE_FLOORS} AND f.channel_id = $channelId AND f.transmission_id = $transmissionId
-     ${RETURNING_CHANGE}`,
+     RETURNING ${CHANGE_COLUMNS}`,
     {channelId, transmissionId, now: new Date(clock.now())},
   );
   return row ?? null;
@@ -113,7 +121,20 @@ export function freeExpiredFloors({db, clock}: Services): Promise<FloorChange[]>
     `${FREE_FLOORS} AND f.channel_id IN (
        SELECT channel_id FROM floors WHERE speaker_id IS NOT NULL AND expires_at <= $now
        FOR UPDATE SKIP LOCKED)
-     ${RETURNING_CHANGE}`,
+     RETURNING ${CHANGE_COLUMNS}`,
     {now: new Date(clock.now())},
+  );
+}
+
+/** Those of these floors that have been free for a while, so that the news should have arrived. */
+export function findLongFreeFloors(
+  {db, clock}: Services,
+  channelIds: string[],
+): Promise<FloorChange[]> {
+  return queryRows<FloorChange>(
+    db,
+    `SELECT ${CHANGE_COLUMNS} FROM floors f JOIN channels c ON c.id = f.channel_id
+     WHERE f.channel_id = ANY($channelIds) AND f.speaker_id IS NULL AND f.expires_at <= $freedBy`,
+    {channelIds, freedBy: new Date(clock.now() - NEWS_OVERDUE_MS)},
   );
 }

@@ -13,6 +13,7 @@ import {
   type FloorChange,
   type VersionedFloor,
   findFloor,
+  findLongFreeFloors,
   freeExpiredFloors,
   freeFloor,
   renewLeases,
@@ -86,6 +87,15 @@ export class Floors {
     }
     for (const change of await freeExpiredFloors(this.services)) {
       this.signal(change.companyId, change);
+    }
+  }
+
+  /** A node can fail between freeing a floor and saying so. Phones would then show it busy for good. */
+  async mendLostNews(): Promise<void> {
+    const held = [...this.latestByChannel.values()].filter(({floor}) => floor.speakerId !== null);
+    if (held.length > 0) {
+      const channelIds = held.map(({floor}) => floor.channelId);
+      (await findLongFreeFloors(this.services, channelIds)).forEach(change => this.hear(change));
     }
   }
 

@@ -31,9 +31,7 @@ async function reportOn({person}: Radio, {transmissionId}: HeldFloor) {
 
 describe('a transmission', () => {
   it('is announced with its length and waveform once it is stored', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ana.speak(await ana.takeFloor());
 
     ana.release([10, 100, 40]);
@@ -46,9 +44,7 @@ describe('a transmission', () => {
   });
 
   it('replays frame for frame', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
 
     const response = await fetchRecording(ben, await ana.transmit());
 
@@ -57,9 +53,7 @@ describe('a transmission', () => {
   });
 
   it('is encrypted in the database', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
 
     const row = await storedRow(await ana.transmit());
 
@@ -67,9 +61,7 @@ describe('a transmission', () => {
   });
 
   it('is kept as far as it got when its speaker drops', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     await ana.speak(await ana.takeFloor());
 
     ana.socket.raw.terminate();
@@ -78,9 +70,7 @@ describe('a transmission', () => {
   });
 
   it('is stored later if the database fails at first', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     vi.spyOn(server.services.db.Transmission, 'create').mockRejectedValueOnce(new Error('Cut off'));
     await ana.transmit();
 
@@ -90,9 +80,7 @@ describe('a transmission', () => {
   });
 
   it('is not kept if it was only a brush against the button', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     await ana.speak(await ana.takeFloor(), FRAMES_SAID - 1);
 
     ana.release();
@@ -101,9 +89,7 @@ describe('a transmission', () => {
   });
 
   it('is still there just short of 24 hours', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     await ana.transmit();
 
     await server.advance(HISTORY_LIFETIME_MS - 1);
@@ -112,9 +98,7 @@ describe('a transmission', () => {
   });
 
   it('is deleted after 24 hours', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     const said = await ana.transmit();
 
     await server.advance(HISTORY_LIFETIME_MS);
@@ -123,9 +107,7 @@ describe('a transmission', () => {
   });
 
   it('is deleted when its speaker is erased', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {ana} = await channelOf(server, 1);
     const said = await ana.transmit();
 
     await server.services.db.transaction(transaction =>
@@ -138,10 +120,7 @@ describe('a transmission', () => {
 
 describe("a channel's history", () => {
   it('pages from the newest to the oldest', async () => {
-    const {
-      channel,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {channel, ana} = await channelOf(server, 1);
     const oldest = await ana.transmit();
     for (let count = 0; count < TRANSMISSIONS_PER_PAGE; count++) {
       await ana.transmit();
@@ -157,10 +136,7 @@ describe("a channel's history", () => {
   });
 
   it('is lost to a member who is removed', async () => {
-    const {
-      change,
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {change, ana, ben} = await channelOf(server, 2);
     const said = await ana.transmit();
 
     await change({memberIds: [ana.id]});
@@ -169,12 +145,7 @@ describe("a channel's history", () => {
   });
 
   it('shows a newcomer nothing from before they joined', async () => {
-    const {
-      channel,
-      change,
-      nonMember,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {channel, change, nonMember, ana} = await channelOf(server, 1);
     await ana.transmit();
     await server.advance(1);
 
@@ -184,9 +155,7 @@ describe("a channel's history", () => {
   });
 
   it('holds no sound where it is turned off', async () => {
-    const {
-      members: [ana],
-    } = await channelOf(server, 1, {keepsHistory: false});
+    const {ana} = await channelOf(server, 1, {keepsHistory: false});
 
     const row = await storedRow(await ana.transmit());
 
@@ -194,10 +163,7 @@ describe("a channel's history", () => {
   });
 
   it('loses the sound that it had when it is turned off', async () => {
-    const {
-      change,
-      members: [ana],
-    } = await channelOf(server, 1);
+    const {change, ana} = await channelOf(server, 1);
     const said = await ana.transmit();
 
     await change({keepsHistory: false});
@@ -208,9 +174,7 @@ describe("a channel's history", () => {
 
 describe('who heard it', () => {
   it('is reported for each other member, with those who have not yet first', async () => {
-    const {
-      members: [ana, ben, cleo, dev],
-    } = await channelOf(server, 4);
+    const {ana, ben, cleo, dev} = await channelOf(server, 4);
     const said = await ana.transmit();
 
     await Promise.all([ben.play(said, true), cleo.play(said, false)]);
@@ -223,9 +187,7 @@ describe('who heard it', () => {
   });
 
   it('stays "live" for someone who replays it', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const said = await ana.transmit();
     await ben.play(said, true);
 
@@ -235,9 +197,7 @@ describe('who heard it', () => {
   });
 
   it('reaches the speaker as a count', async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 3);
+    const {ana, ben} = await channelOf(server, 3);
 
     await ben.play(await ana.transmit(), true);
     await server.sweep();
@@ -246,9 +206,7 @@ describe('who heard it', () => {
   });
 
   it("leaves as missed, oldest first, what others said and a member's phone has not played", async () => {
-    const {
-      members: [ana, ben],
-    } = await channelOf(server, 2);
+    const {ana, ben} = await channelOf(server, 2);
     const [first, played, last] = [
       await ana.transmit(),
       await ana.transmit(),

@@ -19,7 +19,7 @@ async function channelAcrossNodes(size: number) {
   const members = await Promise.all(
     people.map((person, index) => Radio.listening(person, channel.id, nodes[index % 2])),
   );
-  return {admin, channel, members};
+  return {admin, channel, members, ana: members[0], ben: members[1]};
 }
 
 it('grants one of many presses at once', async () => {
@@ -33,9 +33,7 @@ it('grants one of many presses at once', async () => {
 });
 
 it('relays to a listener on another node', async () => {
-  const {
-    members: [ana, ben],
-  } = await channelAcrossNodes(2);
+  const {ana, ben} = await channelAcrossNodes(2);
 
   await ana.transmit();
 
@@ -43,11 +41,7 @@ it('relays to a listener on another node', async () => {
 });
 
 it('cuts a removed listener off in mid-sentence', async () => {
-  const {
-    admin,
-    channel,
-    members: [ana, ben],
-  } = await channelAcrossNodes(2);
+  const {admin, channel, ana, ben} = await channelAcrossNodes(2);
   const floor = await ana.takeFloor();
 
   await admin.patch(`/admin/channels/${channel.id}`, {memberIds: [ana.id]});
@@ -57,10 +51,7 @@ it('cuts a removed listener off in mid-sentence', async () => {
 });
 
 it('counts each listener once, on however many phones and nodes', async () => {
-  const {
-    channel,
-    members: [ana],
-  } = await channelAcrossNodes(3);
+  const {channel, ana} = await channelAcrossNodes(3);
   await Radio.listening(await ana.person.onAnotherPhone(), channel.id, nodes[1]);
 
   await server.advance(0);
@@ -69,9 +60,7 @@ it('counts each listener once, on however many phones and nodes', async () => {
 });
 
 it('tells the members when a listener drops', async () => {
-  const {
-    members: [ana, ben],
-  } = await channelAcrossNodes(2);
+  const {ana, ben} = await channelAcrossNodes(2);
   await server.advance(0);
   await ana.socket.all('ptt.audience');
 
@@ -81,10 +70,7 @@ it('tells the members when a listener drops', async () => {
 });
 
 it("forgets a dead node's listeners and keeps the others", async () => {
-  const {
-    channel,
-    members: [ana],
-  } = await channelAcrossNodes(1);
+  const {channel, ana} = await channelAcrossNodes(1);
   await server.services.db.NodeAudience.create({
     channelId: channel.id,
     nodeId: randomUUID(),

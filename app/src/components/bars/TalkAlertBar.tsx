@@ -29,9 +29,7 @@ export function TalkAlertBar({alert}: TalkAlertBarProps): ReactNode {
   const tone = isEmergency ? 'danger' : 'accent';
   const backgroundColor = useColors()[`${tone}Tint`];
   const invitation =
-    channel?.floor.speakerId === speakerId
-      ? 'Talking to you · tap to join'
-      : 'Talked to you · tap to open';
+    channel?.floor.speakerId === speakerId ? 'Talking to you now' : 'Talked to you';
 
   return (
     <View role="alert" aria-live="assertive" style={styles.row}>

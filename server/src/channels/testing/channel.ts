@@ -116,5 +116,6 @@ export async function channelOf(server: TestNode, size: number, fields: Partial<
   const channel = await addChannelOf(admin, people, fields);
   const members = await Promise.all(people.map(person => Radio.listening(person, channel.id)));
   const change = (body: object) => admin.patch(`/admin/channels/${channel.id}`, body);
-  return {admin, channel, members, nonMember: nonMember!, change};
+  const [ana, ben, cleo, dev] = members as [Radio, Radio, Radio, Radio];
+  return {admin, channel, ana, ben, cleo, dev, nonMember: nonMember!, change};
 }

@@ -59,7 +59,7 @@ function OpenChannel({channel}: {channel: MemberChannel}): ReactNode {
       title={title}
       subtitle={`${channel.kind === 'channel' ? 'Channel' : 'One to one'} · ${keeping(channel)}`}
       actions={<LeaveButton onPress={leave} />}>
-      <AudienceCard channel={channel} />
+      <AudienceCard channel={channel} isShort={isShort} />
       <FloorStatus channel={channel} isShort={isShort} />
       {/* Laid out from the foot, so that nothing that comes and goes above can move Talk. */}
       <View style={[styles.controls, {paddingBottom: Math.max(bottom, isShort ? 8 : 24)}]}>

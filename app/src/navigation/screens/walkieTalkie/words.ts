@@ -11,5 +11,5 @@ export function heardBy({heardCount, recipientCount}: Transmission): string {
 }
 
 export function keeping({keepsHistory}: PttChannel): string {
-  return keepsHistory ? 'kept for 24 hours' : 'not recorded';
+  return keepsHistory ? 'kept 24 hours' : 'not recorded';
 }

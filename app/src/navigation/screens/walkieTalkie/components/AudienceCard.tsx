@@ -14,9 +14,10 @@ import {ListenersSheet} from './ListenersSheet';
 
 interface AudienceCardProps {
   channel: MemberChannel;
+  isShort: boolean;
 }
 
-export function AudienceCard({channel}: AudienceCardProps): ReactNode {
+export function AudienceCard({channel, isShort}: AudienceCardProps): ReactNode {
   const {listenerCount, someListenerIds, memberIds} = channel;
   const backgroundColor = useColors().card;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -30,7 +31,7 @@ export function AudienceCard({channel}: AudienceCardProps): ReactNode {
       <Tappable
         aria-label={summary}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.card, {backgroundColor}]}>
+        style={[styles.card, !isShort && styles.tall, {backgroundColor}]}>
         <View style={styles.faces}>
           {someListenerIds.length === 0 && <Icon name="people-outline" color="slate" />}
           {someListenerIds.map(id => (
@@ -54,11 +55,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    minHeight: 62,
+
     borderRadius: RADII.card,
     marginHorizontal: SIZES.gutter,
     paddingHorizontal: 12,
   },
+  tall: {minHeight: 62},
   // Faces that do not fit wrap out of sight, rather than show cut in half.
   faces: {
     flex: 1,

@@ -42,14 +42,15 @@ export function ChannelCard({channel}: ChannelCardProps): ReactNode {
         <ChannelTile channel={channel} isListening={isListening} />
         <View style={styles.texts}>
           <View style={styles.lines}>
-            <Text variant="rowTitle" numberOfLines={1}>
+            <Text variant="rowTitle" numberOfLines={2}>
               {title}
             </Text>
             <Text
               variant="secondary"
               weight={isLive ? 'semibold' : 'regular'}
               color={isLive ? tone : 'slate'}
-              numberOfLines={1}>
+              numberOfLines={1}
+              style={styles.sentence}>
               {line}
             </Text>
           </View>
@@ -91,4 +92,6 @@ const styles = StyleSheet.create({
   // The badge drops below the name where there is no room beside it.
   texts: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4},
   lines: {flexGrow: 1, maxWidth: '100%'},
+  // Or a right-to-left name at its start would turn the whole sentence round.
+  sentence: {writingDirection: 'ltr'},
 });

@@ -26,7 +26,9 @@ export function ClearStatus({channelId, isShort, onReport}: ClearStatusProps): R
       {ownLast && hasRoom && (
         <Tappable onPress={() => onReport(ownLast.transmissionId)} style={styles.report}>
           <Text variant="secondary" color="slate" centered style={styles.words}>
-            Your last message was {heardBy(ownLast)}
+            {ownLast.heardCount > 0
+              ? `Your last message was ${heardBy(ownLast)}`
+              : 'Nobody has heard your last message yet'}
           </Text>
           <Icon name="chevron-forward" size={16} color="slate" />
         </Tappable>

@@ -12,7 +12,7 @@ interface StatusLinesProps {
 export function StatusLines({title, detail, isShort}: StatusLinesProps): ReactNode {
   return (
     <>
-      <Text variant={isShort ? 'sheetTitle' : 'pageTitle'} centered>
+      <Text variant={isShort ? 'sheetTitle' : 'pageTitle'} centered style={styles.title}>
         {title}
       </Text>
       {detail !== undefined && (
@@ -25,5 +25,6 @@ export function StatusLines({title, detail, isShort}: StatusLinesProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  title: {writingDirection: 'ltr'},
   detail: {fontVariant: ['tabular-nums']},
 });

@@ -35,15 +35,18 @@ export function TransmissionCard({transmission, onReport}: TransmissionCardProps
       <Tappable accessibilityHint="Shows who heard it" onPress={onReport} style={styles.heading}>
         <PersonAvatar employeeId={speakerId} size={40} />
         <View style={styles.texts}>
-          <Text variant="button" numberOfLines={1}>
-            {name}
-          </Text>
+          <View style={styles.nameLine}>
+            <Text variant="button" numberOfLines={1} style={styles.texts}>
+              {name}
+            </Text>
+            {isEmergency && <Badge label="Emergency" tone="danger" />}
+            {isMissed && !isEmergency && <Badge label="Missed" />}
+          </View>
           <Text variant="caption" color="slate">
             {time} · {heardBy(transmission)}
+            {!transmission.hasRecording && ' · no recording'}
           </Text>
         </View>
-        {isEmergency && <Badge label="Emergency" tone="danger" />}
-        {isMissed && !isEmergency && <Badge label="Missed" />}
       </Tappable>
       {transmission.hasRecording && (
         <RecordingRow transmission={transmission} name={`${name}, ${time}`} isMissed={isMissed} />
@@ -55,5 +58,6 @@ export function TransmissionCard({transmission, onReport}: TransmissionCardProps
 const styles = StyleSheet.create({
   card: {marginBottom: 10, paddingHorizontal: 14, paddingVertical: 10},
   heading: {flexDirection: 'row', alignItems: 'center', gap: 12},
+  nameLine: {flexDirection: 'row', alignItems: 'center', gap: 8},
   texts: {flex: 1},
 });
