@@ -170,11 +170,20 @@ describe('sound', () => {
     expect(selectPlaybackOf(ana.state, 'note')?.isPlaying).toBe(false);
   });
 
+  it('pauses a track when a recording starts', async () => {
+    const {ana, sounds, play} = await anaWithTracks();
+    await play('note');
+
+    await new VoiceNote(ana.session, jest.fn()).started;
+
+    expect(sounds.opened[0].state).toBe('paused');
+  });
+
   it('plays nothing during a call', async () => {
     const {play, ring} = await anaWithTracks();
     await ring();
 
-    await expect(play('note')).rejects.toThrow('on_a_call');
+    await expect(play('note')).rejects.toThrow('audio_live');
   });
 
   it('cuts a voice note off when a call comes, and keeps what was said', async () => {

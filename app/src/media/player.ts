@@ -4,7 +4,7 @@ import type {Sound} from '../device/media/types';
 import type {Cancel} from '../device/types';
 import {playbackChanged, playbackSwitched} from '../redux/mediaSlice';
 import type {SessionCore} from '../session/sessionCore';
-import {takeAudio} from './audioTurn';
+import type {AudioTurns} from './audioTurns';
 
 export interface Track {
   messageId: string;
@@ -19,12 +19,15 @@ export class Player {
   private loaded: {messageId: string; sound: Sound} | null = null;
   private giveAudioBack: Cancel | null = null;
 
-  constructor(private readonly core: SessionCore) {}
+  constructor(
+    private readonly core: SessionCore,
+    private readonly audio: AudioTurns,
+  ) {}
 
   /** Carries on from where the track was paused, unless `fromMs` is given. */
   play(track: Track, fromMs?: number): Promise<void> {
     return this.turns.runExclusive(async () => {
-      this.giveAudioBack ??= takeAudio(this.core, 'playback', () => this.pause());
+      this.giveAudioBack ??= this.audio.take('playback', () => this.pause());
       try {
         await this.start(track, fromMs);
       } catch (error) {

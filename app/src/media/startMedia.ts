@@ -2,6 +2,7 @@ import type {MediaPayload} from '@earshot/protocol';
 
 import {filesChanged} from '../redux/mediaSlice';
 import type {SessionCore} from '../session/sessionCore';
+import {AudioTurns} from './audioTurns';
 import {Downloads} from './downloads';
 import {fileKey} from './mediaFile';
 import {Player} from './player';
@@ -9,6 +10,7 @@ import {Transfers} from './transfers';
 import {Uploads} from './uploads';
 
 export interface Media {
+  audio: AudioTurns;
   downloads: Downloads;
   player: Player;
   /** Answers with the attachment's id. Only a `Refused` is final: anything else is worth a retry. */
@@ -20,11 +22,13 @@ export interface Media {
 export async function startMedia(core: SessionCore): Promise<Media> {
   const transfers = new Transfers(core.store);
   const uploads = new Uploads(core, transfers);
-  const player = new Player(core);
+  const audio = new AudioTurns(core);
+  const player = new Player(core, audio);
   core.onClose(() => transfers.cancel());
   core.onClose(() => player.stop());
 
   return {
+    audio,
     downloads: new Downloads(core, transfers),
     player,
     upload: (messageId, payload) => uploads.ensure(messageId, payload),

@@ -2,8 +2,7 @@ import {MAX_RECORDING_MS} from '@earshot/protocol';
 
 import type {Recording} from '../device/media/types';
 import type {Cancel} from '../device/types';
-import type {SessionCore} from '../session/sessionCore';
-import {takeAudio} from './audioTurn';
+import type {Session} from '../session/openSession';
 import type {Draft} from './drafts';
 import {levelOf, waveformOf} from './waveform';
 
@@ -27,12 +26,12 @@ export class VoiceNote {
   readonly started: Promise<Recording>;
 
   constructor(
-    private readonly core: SessionCore,
+    private readonly session: Session,
     private readonly onProgress: (progress: VoiceNoteProgress) => void,
   ) {
-    const {clock, foreground, media} = core.services;
+    const {clock, foreground, media} = session.services;
     this.holds = [
-      takeAudio(core, 'talk', () => this.cutOff()),
+      session.media.audio.take('talk', () => this.cutOff()),
       foreground.subscribe(isInFront => !isInFront && this.cutOff()),
     ];
     this.started = media.sounds.record().then(recording => {
@@ -51,12 +50,12 @@ export class VoiceNote {
     // A recording that failed has left nothing to remove.
     const draft = await this.stop().catch(() => null);
     if (draft) {
-      this.core.services.media.files.discard(draft.file.uri);
+      this.session.services.media.files.discard(draft.file.uri);
     }
   }
 
   private measure(recording: Recording, startedAtMs: number): void {
-    const {clock} = this.core.services;
+    const {clock} = this.session.services;
     this.elapsedMs = Math.min(clock.now() - startedAtMs, MAX_RECORDING_MS);
     this.levels.push(levelOf(recording.decibels()));
     if (this.elapsedMs === MAX_RECORDING_MS) {
@@ -70,7 +69,7 @@ export class VoiceNote {
   }
 
   private cutOff(): void {
-    this.core.inBackground(this.stop());
+    this.session.inBackground(this.stop());
     this.onProgress({elapsedMs: this.elapsedMs, levels: this.levels, isCutOff: true});
   }
 

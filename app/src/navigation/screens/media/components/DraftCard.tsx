@@ -41,7 +41,7 @@ export function DraftCard({draft, onRemove}: DraftCardProps): ReactNode {
     <View style={[styles.card, styles.picture, {backgroundColor: colors.callBottom}]}>
       <Image
         accessible
-        alt={file.fileName}
+        accessibilityLabel={file.fileName}
         source={{uri: pictureUri}}
         contentFit="contain"
         cachePolicy="none"

@@ -21,7 +21,7 @@ export function ZoomablePhoto({uri}: ZoomablePhotoProps): ReactNode {
       <ResumableZoom extendGestures>
         <Image
           accessible
-          alt="Photo, full size"
+          accessibilityLabel="Photo, full size"
           source={{uri}}
           cachePolicy="none"
           // Zooming needs every pixel.
