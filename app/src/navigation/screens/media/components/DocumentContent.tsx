@@ -13,7 +13,7 @@ import {ShareFileButton} from './ShareFileButton';
 
 export function DocumentContent({message, isOwn, onLongPress}: MediaContentProps): ReactNode {
   const file = useMessageFile(message);
-  const {fileName, mime, sizeBytes} = message.payload;
+  const {fileName, sizeBytes} = message.payload;
   const {icon, tone, type} = fileLook(message.payload);
   const quiet = isOwn ? 'onFill' : 'slate';
 
