@@ -6,6 +6,7 @@ import {selectDirectoryPhase} from '../src/redux/directorySlice';
 import {type Phone, phoneOf} from './phone';
 import {workplaceOf} from './realServer';
 import {renderApp} from './renderApp';
+import {fillIn, press} from './screenActions';
 
 /** The phones of Ana Costa, Ben Okoro and Cleo Park, each caught up. */
 export async function threePhones() {
@@ -59,16 +60,8 @@ export async function groupChat() {
   return {...phones, chatId};
 }
 
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, {name}));
-}
-
 export async function hold(text: string): Promise<void> {
   fireEvent(await screen.findByText(text), 'longPress');
-}
-
-export async function fillIn(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function openChat(phone: Phone, title: string): Promise<void> {

@@ -17,9 +17,7 @@ const GROUNDS = [
 const PAIRS = [
   ...TONES.map(tone => [tone, `${tone}Tint`]),
   ...TONES.map(tone => [tone, 'card']),
-  ...GROUNDS.map(ground => ['ink', ground]),
-  ...GROUNDS.map(ground => ['slate', ground]),
-  ...GROUNDS.map(ground => ['accent', ground]),
+  ...['ink', 'slate', 'accent', 'danger'].flatMap(text => GROUNDS.map(ground => [text, ground])),
   ...['accentFill', 'liveFill', 'dangerFill', 'slateFill'].map(fill => ['onFill', fill]),
 ] as [ColorName, ColorName][];
 

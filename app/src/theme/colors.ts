@@ -2,7 +2,7 @@ export const LIGHT = {
   /** Text and icons. The fills below keep their colour in the dark, and carry `onFill`. */
   accent: '#C2207B',
   live: '#0B7D4F',
-  danger: '#CF2B1E',
+  danger: '#C4261A',
   waiting: '#8A5A00',
   indigo: '#3843A7',
   violet: '#6B2FA8',

@@ -13,6 +13,8 @@ export interface AvatarProps {
   photoUri?: string | null;
   size?: number;
   isOnline?: boolean;
+  /** Otherwise the name chooses one. */
+  tone?: Tone;
 }
 
 function initialsOf(name: string): string {
@@ -26,9 +28,14 @@ function toneOf(name: string): Tone {
   return AVATAR_TONES[sum % AVATAR_TONES.length] ?? 'accent';
 }
 
-export function Avatar({name, photoUri, size = SIZES.avatar, isOnline}: AvatarProps): ReactNode {
+export function Avatar({
+  name,
+  photoUri,
+  size = SIZES.avatar,
+  isOnline,
+  tone = toneOf(name),
+}: AvatarProps): ReactNode {
   const colors = useColors();
-  const tone = toneOf(name);
   return (
     <View
       aria-hidden

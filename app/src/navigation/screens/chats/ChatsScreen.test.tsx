@@ -2,16 +2,15 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {
   directChat,
-  fillIn,
   groupChat,
   idOf,
   openChat,
-  press,
   received,
   say,
   threePhones,
 } from '../../../../testing/chatScreens';
 import {renderApp} from '../../../../testing/renderApp';
+import {fillIn, press} from '../../../../testing/screenActions';
 import {selectChats} from '../../../redux/chatsSlice';
 
 const EMPTY = 'No conversations yet — start one from the directory.';

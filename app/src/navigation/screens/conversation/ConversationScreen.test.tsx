@@ -1,21 +1,20 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {DAY_MS, DELETE_WINDOW_MS, MAX_TEXT_CHARACTERS, MINUTE_MS} from '@earshot/protocol';
 
 import {
   directChat,
-  fillIn,
   groupChat,
   hold,
   idOf,
   openChat,
-  press,
   received,
   say,
   sendText,
 } from '../../../../testing/chatScreens';
 import type {Phone} from '../../../../testing/phone';
+import {fillIn, press} from '../../../../testing/screenActions';
 import {timeOfDay} from '../../../format/time';
 import {selectChat} from '../../../redux/chatsSlice';
 
@@ -129,13 +128,11 @@ describe('sending', () => {
 });
 
 describe('reading', () => {
-  /** Ben writes, and the list says at once that his message is in view, without its usual wait. */
+  /** Ben writes, and Ana's phone draws his message and stores whatever follows from that. */
   async function bringIntoView({ana, ben, chatId}: Awaited<ReturnType<typeof groupChat>>) {
-    const key = await say(ben, chatId, 'Are you there?');
-    const viewableItems = [{key, item: {type: 'message'}}];
-    const dayLine = await screen.findByText('Today', {includeHiddenElements: true});
-    fireEvent(dayLine, 'viewableItemsChanged', {viewableItems});
-    await ana.session.messenger.sync();
+    await say(ben, chatId, 'Are you there?');
+    await screen.findByText('Today', {includeHiddenElements: true});
+    await act(() => ana.session.messenger.sync());
   }
 
   it('marks a message as read when it comes into view', async () => {

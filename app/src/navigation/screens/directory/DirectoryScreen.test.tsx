@@ -1,7 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {fillIn, idOf, press, threePhones} from '../../../../testing/chatScreens';
+import {idOf, threePhones} from '../../../../testing/chatScreens';
 import {renderApp} from '../../../../testing/renderApp';
+import {fillIn, press} from '../../../../testing/screenActions';
 import {selectCall} from '../../../redux/callSlice';
 
 async function openDirectory() {

@@ -41,7 +41,7 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const rows = useTimeline(thread);
   const older = useOlderMessages(chat.id);
-  const onRowsShown = useReadReceipts();
+  const readWatchers = useReadReceipts(list, rows);
   const [isAway, setIsAway] = useState(false);
   // The row to open at, or null for the end. A new one starts the list afresh.
   const [startKey, setStartKey] = useState<string | null>(foundId ?? UNREAD_LINE_KEY);
@@ -99,7 +99,7 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
         onStartReachedThreshold={PREFETCH_SCREENS}
         onEndReached={() => thread.hasNewer && inBackground(messenger.threads.loadNewer(chat.id))}
         onEndReachedThreshold={PREFETCH_SCREENS}
-        onViewableItemsChanged={onRowsShown}
+        {...readWatchers}
         onScroll={event => setIsAway(isAwayFromEnd(event.nativeEvent))}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
