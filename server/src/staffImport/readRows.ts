@@ -19,7 +19,7 @@ const MAX_CELL_CHARACTERS = 10 * MAX_NAME_CHARACTERS;
 /** The apostrophe that an export puts before a cell that would otherwise run as a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/;
 /** What saving in the wrong character set leaves of a letter: `In�s`, `Wi?niewski` or `InÃ¨s`. */
-const LOST_LETTER = /\uFFFD|\?[\p{L}?]|[ÃÄÅÐ][\u0080-\u009F\u00A1-\u00BF]/u;
+const LOST_LETTER = /[\uFFFD?]|[ÃÄÅÐ][\u0080-\u009F\u00A1-\u00BF]/u;
 
 function cleanCell(cell = ''): string {
   const text = stripVTControlCharacters(cell.slice(0, MAX_CELL_CHARACTERS));
@@ -64,9 +64,9 @@ function readRow({number, cells}: SheetRow, columns: StaffColumn[], country: str
   const problems = [
     missingColumnProblem(columns),
     isShifted ? 'This row has more cells than the header' : undefined,
+    textProblem('name', fullName),
     /\p{L}/u.test(fullName) ? undefined : 'The name is missing',
     phoneAsTyped ? phone.problem : 'The mobile number is missing',
-    textProblem('name', fullName),
     textProblem('job title', jobTitle),
     textProblem('team', team),
   ];

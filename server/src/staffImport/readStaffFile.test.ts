@@ -121,7 +121,7 @@ describe('a row in doubt', () => {
     ['Al,', 'The mobile number is missing'],
     ['Al,4.47401E+11', 'The spreadsheet shortened this number'],
     ['Al,07400 765431,Lead, days,Yard', 'This row has more cells than the header'],
-    ['Pawe? Zaj?c,07400 765431', 'The name lost letters when the file was saved'],
+    ['Pawe? Nowak,07400 765431', 'The name lost letters when the file was saved'],
     ['RenÃ©e,07400 765431', 'The name lost letters when the file was saved'],
     [`Al,07400 765431,,${'x'.repeat(101)}`, 'The team is longer than 100 characters'],
     ['ZOË ADLER,+447400765432', 'Same number as row 2'],
