@@ -44,9 +44,8 @@ describe('Overview', () => {
     await page.getByRole('link', {name: 'Print poster'}).click();
     await page.emulateMedia({media: 'print'});
 
-    await expect
-      .poll(textOf(page.getByRole('main')))
-      .toMatch(new RegExp(`^Earshot Join .* ${company.code}`));
+    const poster = page.getByRole('main');
+    await expect.poll(textOf(poster)).toMatch(new RegExp(`^Earshot Join .* ${company.code}`));
   });
 
   it('loads on Retry after a failure', async () => {

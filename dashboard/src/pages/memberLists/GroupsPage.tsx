@@ -3,13 +3,13 @@ import {useQuery} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
 import {IoPeopleOutline} from 'react-icons/io5';
 
-import type {BusinessGroup} from '@earshot/protocol';
+import {type BusinessGroup, groupRequest} from '@earshot/protocol';
 
-import {deleteGroup, groupsQuery} from '../../apis/groups';
+import {deleteGroup, groupsQuery, saveGroup} from '../../apis/groups';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
-import {GroupDialog} from './GroupDialog';
+import {MemberListDialog} from './MemberListDialog';
 import {MemberListTable} from './MemberListTable';
 import {useDeletion} from './useDeletion';
 
@@ -44,7 +44,15 @@ export function GroupsPage(): ReactElement {
           )
         }
       </Loaded>
-      {dialog && <GroupDialog group={dialog.group} onClose={() => setDialog(undefined)} />}
+      {dialog && (
+        <MemberListDialog
+          kind="group"
+          list={dialog.group}
+          rules={groupRequest}
+          send={list => saveGroup(list, dialog.group?.id)}
+          onClose={() => setDialog(undefined)}
+        />
+      )}
     </Page>
   );
 }

@@ -59,6 +59,11 @@ export function MemberPicker({people, memberIds, error, onChange}: Props): React
           </Button>
         )}
       </Group>
+      {error && (
+        <Input.Error role="alert" size="md">
+          {error}
+        </Input.Error>
+      )}
       <SimpleGrid cols={{base: 1, xs: 2}} spacing="xs">
         <SearchBox label="Search people" value={typed} onChange={setTyped} />
         <Select
@@ -89,11 +94,6 @@ export function MemberPicker({people, memberIds, error, onChange}: Props): React
         )}
         <Pager pages={pages} onTurn={() => list.current?.scrollTo(0, 0)} />
       </div>
-      {error && (
-        <Input.Error role="alert" size="md">
-          {error}
-        </Input.Error>
-      )}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import {Anchor, Button, Stack, TextInput} from '@mantine/core';
+import {Anchor, TextInput} from '@mantine/core';
 import {useForm} from '@mantine/form';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
@@ -7,12 +7,11 @@ import {Link} from 'react-router';
 import {companyCodeField} from '@earshot/protocol';
 
 import {requestSignInCode, signIn} from '../../apis/session';
-import {CountrySelect} from '../../components/CountrySelect';
-import {Failure} from '../../components/Failure';
 import {useLastCompany} from '../../hooks/useLastCompany';
 import {phoneE164Of, phoneRule, ruleOf} from '../../text/formRules';
 import {CodePage} from './CodePage';
 import {FirstRunPage} from './FirstRunPage';
+import {SendCodeForm} from './SendCodeForm';
 
 export function SignInPage(): ReactElement {
   const [lastCompany] = useLastCompany();
@@ -49,27 +48,14 @@ export function SignInPage(): ReactElement {
           </Anchor>
         </>
       }>
-      <form noValidate onSubmit={submit}>
-        <Stack>
-          <TextInput
-            label="Company ID"
-            autoCapitalize="characters"
-            spellCheck={false}
-            {...form.getInputProps('companyCode')}
-          />
-          <CountrySelect {...form.getInputProps('country')} />
-          <TextInput
-            label="Mobile number"
-            type="tel"
-            autoComplete="tel"
-            {...form.getInputProps('phone')}
-          />
-          <Failure error={codeRequest.error} />
-          <Button type="submit" mt={4} loading={codeRequest.isPending}>
-            Send code
-          </Button>
-        </Stack>
-      </form>
+      <SendCodeForm inputProps={form.getInputProps} request={codeRequest} onSubmit={submit}>
+        <TextInput
+          label="Company ID"
+          autoCapitalize="characters"
+          spellCheck={false}
+          {...form.getInputProps('companyCode')}
+        />
+      </SendCodeForm>
     </FirstRunPage>
   );
 }

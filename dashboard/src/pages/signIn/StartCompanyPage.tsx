@@ -1,4 +1,4 @@
-import {Anchor, Button, Stack, TextInput} from '@mantine/core';
+import {Anchor, TextInput} from '@mantine/core';
 import {useForm} from '@mantine/form';
 import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
@@ -7,12 +7,11 @@ import {Link} from 'react-router';
 import {nameField} from '@earshot/protocol';
 
 import {requestSignUpCode, signUp} from '../../apis/session';
-import {CountrySelect} from '../../components/CountrySelect';
-import {Failure} from '../../components/Failure';
 import {browserCountry} from '../../text/countries';
 import {phoneE164Of, phoneRule, ruleOf} from '../../text/formRules';
 import {CodePage} from './CodePage';
 import {FirstRunPage} from './FirstRunPage';
+import {SendCodeForm} from './SendCodeForm';
 
 export function StartCompanyPage(): ReactElement {
   const form = useForm({
@@ -46,33 +45,23 @@ export function StartCompanyPage(): ReactElement {
           </Anchor>
         </>
       }>
-      <form noValidate onSubmit={form.onSubmit(values => codeRequest.mutate(phoneE164Of(values)))}>
-        <Stack>
-          <TextInput
-            label="Company name"
-            dir="auto"
-            autoComplete="organization"
-            {...form.getInputProps('name')}
-          />
-          <TextInput
-            label="Your name"
-            dir="auto"
-            autoComplete="name"
-            {...form.getInputProps('adminName')}
-          />
-          <CountrySelect {...form.getInputProps('country')} />
-          <TextInput
-            label="Mobile number"
-            type="tel"
-            autoComplete="tel"
-            {...form.getInputProps('phone')}
-          />
-          <Failure error={codeRequest.error} />
-          <Button type="submit" mt={4} loading={codeRequest.isPending}>
-            Send code
-          </Button>
-        </Stack>
-      </form>
+      <SendCodeForm
+        inputProps={form.getInputProps}
+        request={codeRequest}
+        onSubmit={form.onSubmit(values => codeRequest.mutate(phoneE164Of(values)))}>
+        <TextInput
+          label="Company name"
+          dir="auto"
+          autoComplete="organization"
+          {...form.getInputProps('name')}
+        />
+        <TextInput
+          label="Your name"
+          dir="auto"
+          autoComplete="name"
+          {...form.getInputProps('adminName')}
+        />
+      </SendCodeForm>
     </FirstRunPage>
   );
 }
