@@ -1,5 +1,42 @@
-import type {PlacesDevice} from '../../src/device/places/types';
+import {createElement} from 'react';
+import {Pressable} from 'react-native';
+
+import type {Position} from '@earshot/protocol';
+
+import type {MapProps, PlacesDevice, Point} from '../../src/device/places/types';
+
+function MarkerButtons({markers}: MapProps) {
+  return markers.map(({id, label, view, onPress}) =>
+    createElement(Pressable, {key: id, role: 'button', 'aria-label': label, onPress}, view),
+  );
+}
+
+class FakePlaces implements PlacesDevice {
+  position: Position = {lat: 51.95, lng: 1.31, accuracyM: 8};
+  switchedOn = true;
+  isTracking = false;
+  MapView: PlacesDevice['MapView'] = MarkerButtons;
+  private readonly listeners = new Set<(position: Position) => void>();
+
+  isSwitchedOn = async () => this.switchedOn;
+  locate = async () => this.position;
+  startTracking = async () => void (this.isTracking = true);
+  stopTracking = async () => void (this.isTracking = false);
+  mapsUrlOf = ({lat, lng}: Point) => `geo:${lat},${lng}`;
+
+  onTracked(listener: (position: Position) => void) {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  walkNorth(metres: number): void {
+    this.position = {...this.position, lat: this.position.lat + metres / 111_320};
+    if (this.isTracking) {
+      this.listeners.forEach(listener => listener(this.position));
+    }
+  }
+}
 
 export function createFakePlaces() {
-  return {} satisfies PlacesDevice;
+  return new FakePlaces();
 }
