@@ -32,6 +32,7 @@ export class CallVoice {
   private readonly releaseSession: Cancel;
   private capture: Capture | null = null;
   private stream: CallStream | null = null;
+  private latestFrame: CapturedFrame | null = null;
   private isStopped = false;
 
   constructor(
@@ -63,11 +64,18 @@ export class CallVoice {
   }
 
   private connect(streamId: number): void {
+    if (this.stream) {
+      return;
+    }
     const {socket, services} = this.core;
-    this.stream ??= new CallStream(streamId, socket, services.audio.speaker, (samples, inMs) => {
+    this.stream = new CallStream(streamId, socket, services.audio.speaker, (samples, inMs) => {
       this.echoGuard.notePlaying(samples, inMs);
       this.listener.onHeard(samples);
     });
+    // The other side plays once it has two frames, so starting with this one saves it a wait.
+    if (this.latestFrame) {
+      this.speak(this.latestFrame);
+    }
   }
 
   private route(isOnLoudspeaker: boolean): void {
@@ -92,6 +100,7 @@ export class CallVoice {
   private speak(frame: CapturedFrame): void {
     this.watchdog.tick();
     if (!this.stream) {
+      this.latestFrame = frame;
       return;
     }
     const state = this.core.store.getState();
