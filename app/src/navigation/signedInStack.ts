@@ -5,7 +5,7 @@ import type {CardRoutes} from './screens/cards/routes';
 import type {ChatRoutes} from './screens/chats/routes';
 import type {DirectoryRoutes} from './screens/directory/routes';
 import type {DocumentRoutes} from './screens/documents/routes';
-import type {MapFocus} from './screens/map/MapScreen';
+import type {MapFocus} from './screens/map/mapFocus';
 import type {MediaRoutes} from './screens/media/routes';
 import type {SettingsRoutes} from './screens/settings/routes';
 import type {WalkieTalkieRoutes} from './screens/walkieTalkie/routes';

@@ -11,7 +11,6 @@ import {locationSlice} from './locationSlice';
 import {mediaSlice} from './mediaSlice';
 import {permissionSlice} from './permissionSlice';
 import {settingsSlice} from './settingsSlice';
-import {shareSlice} from './shareSlice';
 import {talkSlice} from './talkSlice';
 
 export const allSlices = combineSlices(
@@ -26,7 +25,6 @@ export const allSlices = combineSlices(
   mediaSlice,
   permissionSlice,
   settingsSlice,
-  shareSlice,
   talkSlice,
 );
 

@@ -11,9 +11,9 @@ const PERSISTED: (keyof RootState)[] = ['settings', 'listening'];
 
 function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (state && phoneWiped.match(action)) {
-    // These belong to the phone rather than to an employee. A share is kept through sign-in.
-    const {account, connection, share} = state;
-    return allSlices({account, connection, share}, action);
+    // These belong to the phone rather than to an employee.
+    const {account, connection} = state;
+    return allSlices({account, connection}, action);
   }
   return allSlices(state, action);
 }

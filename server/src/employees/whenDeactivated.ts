@@ -2,6 +2,7 @@ import type {Transaction} from 'sequelize';
 
 import {endCallOf} from '../calls/endCall';
 import {announceChannelsOf} from '../channels/membership';
+import {forgetLocationOf} from '../locations/forgetLocations';
 import {stopWaitingFor} from '../receipts/ticks';
 import type {Services} from '../services';
 import type {EmployeeRow} from './models';
@@ -16,6 +17,7 @@ export async function whenDeactivated(
   await endCallOf(services, employeeId, transaction);
   await stopWaitingFor(services, {companyId, employeeId}, transaction);
   await announceChannelsOf(services, employeeId, transaction);
+  await forgetLocationOf(services, employeeId, transaction);
 }
 
 export async function whenReactivated(

@@ -14,8 +14,6 @@ import {SharingCard} from './components/SharingCard';
 import {pinInFocus} from './mapFocus';
 import {usePins} from './usePins';
 
-export type {MapFocus} from './mapFocus';
-
 export function MapScreen({navigation, route}: BottomTabScreenProps<TabRoutes, 'Map'>): ReactNode {
   const {services, employeeId} = useSession();
   const {MapView} = services.places;

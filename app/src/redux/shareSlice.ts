@@ -1,3 +1,0 @@
-import {createSlice} from '@reduxjs/toolkit';
-
-export const shareSlice = createSlice({name: 'share', initialState: {}, reducers: {}});
