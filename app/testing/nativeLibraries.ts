@@ -14,6 +14,7 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 
 jest.mock('expo-audio', () => ({RecordingPresets: {HIGH_QUALITY: {}}}));
 jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-calendar', () => ({}));
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-sqlite', () => ({}));
@@ -26,3 +27,4 @@ jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
   addEventListener: () => ({remove() {}}),
 }));
+jest.mock('expo', () => ({...jest.requireActual('expo'), isRunningInExpoGo: () => false}));

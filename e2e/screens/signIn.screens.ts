@@ -57,11 +57,11 @@ it('Code', async () => {
 
   await phone.context().setOffline(false);
   await phone.getByRole('button', {name: 'Try again'}).click();
-  await phone.getByText('Wrong code').waitFor();
+  await phone.getByText('That code is not right').waitFor();
   await capture(phone, 'signIn/code-wrong');
 
   for (let triesLeft = MAX_WRONG_CODES - 1; triesLeft > 0; triesLeft -= 1) {
-    await phone.getByText(`Wrong code. ${triesLeft}`).waitFor();
+    await phone.getByText(`That code is not right. ${triesLeft}`).waitFor();
     await phone.getByText('Resend code').waitFor();
     await field.fill('000000');
   }

@@ -64,6 +64,16 @@ describe('starting the app', () => {
     expect(await whatIsLeftOn(restarted)).toEqual(NOTHING);
   });
 
+  it('stops location tracking that outlived its session', async () => {
+    const {phone} = await phoneInUse();
+    await phone.runtime.account.signOut();
+    await phone.services.places.startTracking();
+
+    await phone.restart();
+
+    expect(phone.services.places.isTracking).toBe(false);
+  });
+
   it('does not sign in with a keychain that outlived a reinstall', async () => {
     const {phone} = await phoneInUse();
     phone.services.settingsStorage.items.clear();

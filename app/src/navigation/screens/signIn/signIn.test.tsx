@@ -148,9 +148,12 @@ describe('Code', () => {
     const scene = await atCode();
     for (let triesLeft = MAX_WRONG_CODES - 1; triesLeft >= 0; triesLeft -= 1) {
       await fillIn('Code', scene.wrongCode);
-      await screen.findByText(triesLeft ? `Wrong code. ${triesLeft} ` : 'Try again in', {
-        exact: false,
-      });
+      await screen.findByText(
+        triesLeft ? `That code is not right. ${triesLeft} ` : 'Try again in',
+        {
+          exact: false,
+        },
+      );
     }
     return scene;
   }
@@ -160,7 +163,7 @@ describe('Code', () => {
 
     await fillIn('Code', wrongCode);
 
-    expect(await screen.findByText('Wrong code. 4 tries left.')).toBeOnTheScreen();
+    expect(await screen.findByText('That code is not right. 4 tries left.')).toBeOnTheScreen();
   });
 
   it('counts down to the end of a lock, and then offers a new code', async () => {

@@ -23,10 +23,6 @@ interface CodeEntry {
   resend(): Promise<void>;
 }
 
-function wrongCodeProblem(triesLeft: number): string {
-  return `Wrong code. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
-}
-
 export function useCodeEntry(exchange: CodeExchange): CodeEntry {
   const {haptics, toast} = useServices();
   const [resendInMs, startResendWait] = useCountdown(exchange.resendAfterS * SECOND_MS);
@@ -36,12 +32,12 @@ export function useCodeEntry(exchange: CodeExchange): CodeEntry {
 
   /** A code that the server never judged stays in its boxes, to be sent again. */
   function showFailure(error: unknown): void {
-    const {code, message, triesLeft, retryAfterS} = failureOf(error);
+    const {code, message, retryAfterS} = failureOf(error);
     haptics.play('error');
     if (code === 'locked') {
       startLock(Number(retryAfterS) * SECOND_MS);
     } else {
-      setProblem(code === 'wrong_code' ? wrongCodeProblem(Number(triesLeft)) : message);
+      setProblem(message);
     }
     if (code === 'locked' || code === 'wrong_code' || code === 'code_expired') {
       setDigits('');
