@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {directChat, fillIn, idOf, openChat, press} from '../../../../testing/chatScreens';
+import {directChat, idOf, openChat} from '../../../../testing/chatScreens';
 import {
   PHOTO,
   PLAN,
@@ -11,6 +11,7 @@ import {
   queueFile,
 } from '../../../../testing/media';
 import {renderApp} from '../../../../testing/renderApp';
+import {fillIn, press} from '../../../../testing/screenActions';
 import {selectEmployee} from '../../../redux/directorySlice';
 import {settingsChanged} from '../../../redux/settingsSlice';
 
