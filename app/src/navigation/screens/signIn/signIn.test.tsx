@@ -1,4 +1,4 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {startLinkProxy} from '@earshot/dev/src/network/linkProxy';
 import {CODE_LOCK_MS, CODE_RESEND_WAIT_MS, MAX_WRONG_CODES} from '@earshot/protocol';
