@@ -2,16 +2,18 @@ import type {IconName} from '../components/icons/Icon';
 import type {ChatMessage} from '../messenger/types';
 import {stopwatch} from './time';
 
-export interface MessageSummary {
+interface MessageSummary {
   icon: IconName | null;
   text: string;
 }
+
+export const DELETED = {icon: 'ban', text: 'Message deleted'} as const;
 
 /** A message of any kind in a few words. */
 export function summaryOf(message: ChatMessage): MessageSummary {
   const words = message.body?.replace(/\s+/g, ' ').trim() ?? '';
   if (message.deletedAt) {
-    return {icon: 'ban', text: 'Message deleted'};
+    return DELETED;
   }
   switch (message.kind) {
     case 'text':

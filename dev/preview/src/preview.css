@@ -4,6 +4,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .toast {
   position: fixed;
   inset: auto 32px 110px;

@@ -3,6 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Sheet} from '../../../../components/sheets/Sheet';
+import {SendLocationSheet} from '../../cards/components/SendLocationSheet';
 import {PhotoSourceSheet} from '../../media/components/PhotoSourceSheet';
 import {useAttachActions} from '../../media/useAttachActions';
 import {AttachChoice} from './AttachChoice';
@@ -16,7 +17,7 @@ interface AttachSheetProps {
 export function AttachSheet({conversationId, onClose}: AttachSheetProps): ReactNode {
   const {navigate} = useNavigation();
   const {pickAudio} = useAttachActions(conversationId);
-  const [step, setStep] = useState<'menu' | 'photo' | 'document'>('menu');
+  const [step, setStep] = useState<'menu' | 'photo' | 'document' | 'location'>('menu');
 
   function closeThen(act: () => unknown): () => void {
     return () => {
@@ -27,6 +28,9 @@ export function AttachSheet({conversationId, onClose}: AttachSheetProps): ReactN
 
   if (step === 'photo') {
     return <PhotoSourceSheet conversationId={conversationId} onClose={onClose} />;
+  }
+  if (step === 'location') {
+    return <SendLocationSheet conversationId={conversationId} onClose={onClose} />;
   }
   if (step === 'document') {
     return (
@@ -62,7 +66,7 @@ export function AttachSheet({conversationId, onClose}: AttachSheetProps): ReactN
           label="Location"
           icon="location"
           tone="waiting"
-          onPress={closeThen(() => navigate('Tabs', {screen: 'Map'}, {pop: true}))}
+          onPress={() => setStep('location')}
         />
         <AttachChoice
           label="Meeting"

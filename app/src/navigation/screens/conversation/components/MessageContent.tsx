@@ -1,8 +1,12 @@
 import type {ReactNode} from 'react';
 
 import type {ChatMessage} from '../../../../messenger/types';
+import {ContactCard} from '../../cards/components/ContactCard';
+import {LinkCard} from '../../cards/components/LinkCard';
+import {LocationCard} from '../../cards/components/LocationCard';
+import {MeetingCard} from '../../cards/components/MeetingCard';
 import {MediaContent} from '../../media/components/MediaContent';
-import {SummaryContent} from './SummaryContent';
+import {DeletedContent} from './DeletedContent';
 
 interface MessageContentProps {
   message: ChatMessage;
@@ -11,9 +15,9 @@ interface MessageContentProps {
 }
 
 /** What each kind of message shows above its text. */
-export function MessageContent({message, isOwn, onLongPress}: MessageContentProps): ReactNode {
+export function MessageContent({message, ...props}: MessageContentProps): ReactNode {
   if (message.deletedAt) {
-    return <SummaryContent message={message} color="slate" />;
+    return <DeletedContent />;
   }
   switch (message.kind) {
     case 'image':
@@ -21,12 +25,15 @@ export function MessageContent({message, isOwn, onLongPress}: MessageContentProp
     case 'audio':
     case 'voice_note':
     case 'document':
-      return <MediaContent message={message} isOwn={isOwn} onLongPress={onLongPress} />;
+      return <MediaContent message={message} {...props} />;
     case 'link':
+      return <LinkCard message={message} {...props} />;
     case 'location':
+      return <LocationCard message={message} {...props} />;
     case 'meeting':
+      return <MeetingCard message={message} {...props} />;
     case 'contact':
-      return <SummaryContent message={message} color={isOwn ? 'onFill' : 'ink'} />;
+      return <ContactCard message={message} {...props} />;
     case 'text':
     case 'system':
       return null;

@@ -32,7 +32,7 @@ export function Messages({chat, foundId}: MessagesProps): ReactNode {
     return <SkeletonBubbles />;
   }
   if (thread.messages.length === 0) {
-    return <EmptyState icon="chatbubble-ellipses" message="No messages yet. Write the first." />;
+    return <EmptyState icon="chatbubble-ellipses" message="No messages yet. Say hello." />;
   }
   const held = thread.messages.find(message => message.id === heldId && !message.deletedAt);
   return (

@@ -1,25 +1,35 @@
-import {type ReactNode, useCallback} from 'react';
+import type {ReactNode} from 'react';
+
+import type {Instant} from '@earshot/protocol';
 
 import {Icon} from '../../../../components/icons/Icon';
 import {ListRow} from '../../../../components/layout/ListRow';
-import {useSession} from '../../../../contexts/SessionContext';
 import {timeAgo} from '../../../../format/time';
-import {useLoaded} from '../../../../hooks/useLoaded';
+import type {Loading} from '../../../../hooks/useLoaded';
 import {useNow} from '../../../../hooks/useNow';
+import {useLastSharedAt} from '../../../../location/useLastSharedAt';
 
 interface LastLocationRowProps {
   employeeId: string;
 }
 
+function wordsFor(sharedAt: Loading<Instant | null>, now: number): string {
+  switch (sharedAt.phase) {
+    case 'loading':
+      return 'Checking…';
+    case 'failed':
+      return sharedAt.message;
+    case 'loaded':
+      return sharedAt.value ? timeAgo(sharedAt.value, now) : 'Not shared';
+  }
+}
+
 export function LastLocationRow({employeeId}: LastLocationRowProps): ReactNode {
-  const {messenger} = useSession();
+  const sharedAt = useLastSharedAt(employeeId);
   const now = useNow();
-  const [sent] = useLoaded(useCallback(() => messenger.findByKind('location', 0), [messenger]));
-  const latest =
-    sent.phase === 'loaded' && sent.value.find(({senderId}) => senderId === employeeId);
   return (
     <ListRow
-      title={latest ? timeAgo(latest.createdAt, now) : 'Not shared'}
+      title={wordsFor(sharedAt, now)}
       subtitle="Last shared location"
       lines={0}
       leading={<Icon name="navigate-outline" size={22} color="slate" />}
