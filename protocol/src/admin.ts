@@ -50,6 +50,8 @@ export type CompanyChange = z.output<typeof companyChangeRequest>;
 
 /** `GET /admin/overview` */
 export interface Overview {
+  /** The invitation's link. The phone trusts it only at the server's public address. */
+  joinUrl: string;
   employees: StaffCounts;
   groups: number;
   channels: number;

@@ -1,15 +1,16 @@
-import {Button, Group, Paper, Text} from '@mantine/core';
+import {Button, Group, Paper, Skeleton, Text} from '@mantine/core';
 import {useClipboard} from '@mantine/hooks';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {Link} from 'react-router';
 
-import {useJoinLink} from '../hooks/useJoinLink';
+import {overviewQuery} from '../apis/company';
 import {useMe} from '../hooks/useMe';
 import {JoinCode} from './JoinCode';
 
 export function CompanyIdCard(): ReactElement {
   const {company} = useMe();
-  const link = useJoinLink();
+  const link = useQuery(overviewQuery).data?.joinUrl;
   const clipboard = useClipboard();
   return (
     <Paper
@@ -20,7 +21,7 @@ export function CompanyIdCard(): ReactElement {
       p={14}>
       <Group justify="space-between">
         <Group gap={12} wrap="nowrap">
-          <JoinCode size={72} />
+          {link ? <JoinCode link={link} size={72} /> : <Skeleton w={76} h={76} flex="none" />}
           <div>
             <Text size="xs" c="dimmed">
               Company ID
@@ -34,7 +35,11 @@ export function CompanyIdCard(): ReactElement {
           </div>
         </Group>
         <Group gap={12}>
-          <Button variant="default" aria-live="polite" onClick={() => clipboard.copy(link)}>
+          <Button
+            variant="default"
+            aria-live="polite"
+            disabled={!link}
+            onClick={() => clipboard.copy(link)}>
             {clipboard.copied ? 'Copied' : 'Copy link'}
           </Button>
           <Button variant="default" component={Link} to="/poster">

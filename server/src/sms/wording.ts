@@ -10,11 +10,15 @@ function shortened(name: string): string {
     : name;
 }
 
+export function joinUrl(publicUrl: string, companyCode: string): string {
+  return `${publicUrl}/join/${companyCode}`;
+}
+
 export function invitationText(
   {name, code}: Pick<Company, 'name' | 'code'>,
   publicUrl: string,
 ): string {
-  return `${shortened(name)} invited you to Earshot. Your company ID is ${code}. ${publicUrl}/join/${code}`;
+  return `${shortened(name)} invited you to Earshot. Your company ID is ${code}. ${joinUrl(publicUrl, code)}`;
 }
 
 export function codeText(code: string): string {

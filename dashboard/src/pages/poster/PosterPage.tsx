@@ -1,15 +1,19 @@
 import {Button, Group, List, Stack, Text, Title} from '@mantine/core';
 import {useDocumentTitle} from '@mantine/hooks';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {Link} from 'react-router';
 
+import {overviewQuery} from '../../apis/company';
 import {Brand} from '../../components/Brand';
 import {JoinCode} from '../../components/JoinCode';
+import {Loaded} from '../../components/Loaded';
 import {useMe} from '../../hooks/useMe';
 import classes from './PosterPage.module.css';
 
 export function PosterPage(): ReactElement {
   const {company} = useMe();
+  const overview = useQuery(overviewQuery);
   useDocumentTitle('Poster · Earshot');
   return (
     <main className={classes.page}>
@@ -24,7 +28,7 @@ export function PosterPage(): ReactElement {
         <Title ta="center" fz={{base: 28, xs: 40}} lh={1.15}>
           Join <bdi>{company.name}</bdi> on Earshot
         </Title>
-        <JoinCode size={250} />
+        <Loaded query={overview}>{({joinUrl}) => <JoinCode link={joinUrl} size={250} />}</Loaded>
         <div>
           <Text ta="center">Company ID</Text>
           <Text fz={{base: 32, xs: 48}} fw={700} lts="0.08em" lh={1.2}>
