@@ -18,7 +18,7 @@ import {
   untilAFileIs,
 } from '../../testing/media';
 import {selectHasLiveCall} from '../redux/callSlice';
-import {selectPlaybackOf} from '../redux/mediaSlice';
+import {selectIsRecordingVoiceNote, selectPlaybackOf} from '../redux/mediaSlice';
 import {contentOf, nameOnDisk, thumbnailOf} from './mediaFile';
 import {VoiceNote} from './voiceNote';
 import {waveformOf} from './waveform';
@@ -177,6 +177,16 @@ describe('sound', () => {
     await new VoiceNote(ana.session, jest.fn()).started;
 
     expect(sounds.opened[0].state).toBe('paused');
+  });
+
+  it('says that it is recording until the voice note stops', async () => {
+    const {ana} = await anaWithTracks();
+    const note = new VoiceNote(ana.session, jest.fn());
+    expect(selectIsRecordingVoiceNote(ana.state)).toBe(true);
+
+    await note.stop();
+
+    expect(selectIsRecordingVoiceNote(ana.state)).toBe(false);
   });
 
   it('plays nothing during a call', async () => {

@@ -2,6 +2,7 @@ import {MAX_RECORDING_MS} from '@earshot/protocol';
 
 import type {Recording} from '../device/media/types';
 import type {Cancel} from '../device/types';
+import {recordingChanged} from '../redux/mediaSlice';
 import type {Session} from '../session/openSession';
 import type {Draft} from './drafts';
 import {levelOf, waveformOf} from './waveform';
@@ -33,7 +34,9 @@ export class VoiceNote {
     this.holds = [
       session.media.audio.take('talk', () => this.cutOff()),
       foreground.subscribe(isInFront => !isInFront && this.cutOff()),
+      () => session.store.dispatch(recordingChanged(false)),
     ];
+    session.store.dispatch(recordingChanged(true));
     this.started = media.sounds.record().then(recording => {
       this.measure(recording, clock.now());
       return recording;

@@ -20,11 +20,12 @@ interface MediaState {
   /** Only the files that something has happened to since the app started. */
   files: Record<string, FileState>;
   playback: Playback | null;
+  isRecording: boolean;
 }
 
 export const ABSENT: FileState = {phase: 'absent'};
 
-const initialState: MediaState = {files: {}, playback: null};
+const initialState: MediaState = {files: {}, playback: null, isRecording: false};
 
 export const mediaSlice = createSlice({
   name: 'media',
@@ -39,13 +40,18 @@ export const mediaSlice = createSlice({
     playbackChanged(state, action: PayloadAction<Partial<Playback>>) {
       state.playback &&= {...state.playback, ...action.payload};
     },
+    recordingChanged(state, action: PayloadAction<boolean>) {
+      state.isRecording = action.payload;
+    },
   },
   selectors: {
+    selectIsRecordingVoiceNote: state => state.isRecording,
     selectFileState: (state, key: string): FileState => state.files[key] ?? ABSENT,
     selectPlaybackOf: (state, messageId: string) =>
       state.playback?.messageId === messageId ? state.playback : null,
   },
 });
 
-export const {filesChanged, playbackChanged, playbackSwitched} = mediaSlice.actions;
-export const {selectFileState, selectPlaybackOf} = mediaSlice.selectors;
+export const {filesChanged, playbackChanged, playbackSwitched, recordingChanged} =
+  mediaSlice.actions;
+export const {selectFileState, selectIsRecordingVoiceNote, selectPlaybackOf} = mediaSlice.selectors;
