@@ -10,6 +10,7 @@ export * from './documentSources';
 export * from './errors';
 export * from './events';
 export * from './fields';
+export * from './foldForSearch';
 export * from './groups';
 export * from './limits';
 export * from './locations';

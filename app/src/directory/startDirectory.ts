@@ -22,6 +22,17 @@ export interface Directory {
   watchPresence(employeeId: string): Cancel;
 }
 
+function refreshWhenStale(core: SessionCore, refresh: () => Promise<void>): void {
+  let cancelPlanned: Cancel | null = null;
+  core.socket.on('directory.stale', () => {
+    cancelPlanned ??= core.services.clock.after(Math.random() * REFRESH_SPREAD_MS, () => {
+      cancelPlanned = null;
+      core.inBackground(refresh());
+    });
+  });
+  core.onClose(() => cancelPlanned?.());
+}
+
 export async function startDirectory(core: SessionCore): Promise<Directory> {
   const {db, http, socket, store, inBackground} = core;
 
@@ -54,7 +65,7 @@ export async function startDirectory(core: SessionCore): Promise<Directory> {
   store.dispatch(directoryChanged(await readDirectory(db)));
   await catchUp.start();
   socket.on('directory.changed', changes => inBackground(storeChanges(changes)));
-  socket.on('directory.stale', () => catchUp.runIn(Math.random() * REFRESH_SPREAD_MS));
+  refreshWhenStale(core, () => catchUp.run());
 
   const presence = new PresenceWatch(core);
   return {refresh: () => catchUp.run(), watchPresence: id => presence.watch(id)};

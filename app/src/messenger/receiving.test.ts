@@ -1,10 +1,12 @@
 import {groupOnPhone} from '../../testing/messenger';
+import {REFRESH_SPREAD_MS} from '../directory/startDirectory';
 import {
   selectBusinessGroups,
   selectEmployee,
   selectEmployees,
   selectPresence,
 } from '../redux/directorySlice';
+import {writeRecord} from '../storage/records';
 import type {ChatMessage} from './types';
 
 async function withMessage(body: string) {
@@ -126,6 +128,21 @@ it('announces an arrival once, though a sync brings it again', async () => {
   expect(arrived).toMatchObject([{body: 'Hello'}]);
 });
 
+it('starts afresh with a server that was restored from a backup, and keeps what is unsent', async () => {
+  const {workplace, ana, message} = await withMessage('Lost with the old server');
+  ana.goOffline();
+  await ana.send('Still to go');
+  await ana.restart();
+  await workplace.server.services.db.Message.destroy({where: {id: message.id}});
+  await writeRecord(ana.phone.session.db, 'chats', {cursor: '1.1', hasCaughtUp: true});
+  await ana.restart();
+
+  await ana.reconnect();
+
+  await ana.sees('Still to go');
+  expect((await ana.open()).messages).toMatchObject([{body: 'Still to go'}]);
+});
+
 describe('a deleted message', () => {
   it('is gone from the preview, the unread count, search and every table', async () => {
     const {ana, ben, message} = await withMessage('the secret');
@@ -243,6 +260,25 @@ describe('the directory', () => {
 
     await ana.phone.until(state => selectBusinessGroups(state).length);
     expect(selectBusinessGroups(ana.phone.state)).toMatchObject([{name: 'Drivers'}]);
+  });
+
+  it('fetches a large import within the spread', async () => {
+    const {workplace, ana} = await groupOnPhone();
+    await ana.phone.session.directory.refresh();
+    const rows = Array.from({length: 30}, (_, n) => ({
+      fullName: 'Temp',
+      phoneE164: `+4474009000${10 + n}`,
+    }));
+    const toldStale = new Promise(resolve =>
+      ana.phone.session.socket.on('directory.stale', resolve),
+    );
+    await workplace.admin.post('/admin/employees/import', {rows});
+    await toldStale;
+
+    ana.phone.services.clock.advance(REFRESH_SPREAD_MS);
+
+    await ana.phone.until(state => selectEmployees(state).length > 4);
+    expect(selectEmployees(ana.phone.state)).toHaveLength(34);
   });
 
   it('goes on watching presence after a reconnect', async () => {

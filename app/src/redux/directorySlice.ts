@@ -1,12 +1,13 @@
 import {type PayloadAction, createSelector, createSlice} from '@reduxjs/toolkit';
 
-import type {
-  BusinessGroup,
-  DirectoryChanges,
-  DirectoryEmployee,
-  DirectoryGroup,
-  Employee,
-  Presence,
+import {
+  type BusinessGroup,
+  type DirectoryChanges,
+  type DirectoryEmployee,
+  type DirectoryGroup,
+  type Employee,
+  type Presence,
+  foldForSearch,
 } from '@earshot/protocol';
 
 interface DirectoryState {
@@ -19,7 +20,14 @@ interface DirectoryState {
 }
 
 const initialState: DirectoryState = {phase: 'loading', employees: {}, groups: {}, presence: {}};
-const alphabet = new Intl.Collator();
+
+/** A collator would cross into native code for every comparison, which 10,000 names make slow. */
+function sortByName<T>(entries: T[], nameOf: (entry: T) => string): T[] {
+  return entries
+    .map(entry => ({entry, key: foldForSearch(nameOf(entry))}))
+    .sort((one, other) => Number(one.key > other.key) - Number(one.key < other.key))
+    .map(({entry}) => entry);
+}
 
 function keepNewer<T extends {id: string; seq: number}>(
   held: Record<string, T>,
@@ -68,9 +76,10 @@ export const directorySlice = createSlice({
     selectEmployees: createSelector(
       (state: DirectoryState) => state.employees,
       (employees): Employee[] =>
-        Object.values(employees)
-          .filter(employee => employee.status !== 'deactivated')
-          .sort((one, other) => alphabet.compare(one.fullName, other.fullName)),
+        sortByName(
+          Object.values(employees).filter(employee => employee.status !== 'deactivated'),
+          employee => employee.fullName,
+        ),
     ),
     selectBusinessGroup: (state, id: string): BusinessGroup | undefined =>
       state.groups[id]?.isDeleted ? undefined : state.groups[id],
@@ -78,9 +87,10 @@ export const directorySlice = createSlice({
     selectBusinessGroups: createSelector(
       (state: DirectoryState) => state.groups,
       (groups): BusinessGroup[] =>
-        Object.values(groups)
-          .filter(group => !group.isDeleted)
-          .sort((one, other) => alphabet.compare(one.name, other.name)),
+        sortByName(
+          Object.values(groups).filter(group => !group.isDeleted),
+          group => group.name,
+        ),
     ),
     selectPresence: (state, id: string): Presence | undefined => state.presence[id],
   },

@@ -1,7 +1,7 @@
 import english from 'i18n-iso-countries/langs/en.json';
 import {type CountryCode, getCountryCallingCode, isSupportedCountry} from 'libphonenumber-js/max';
 
-import {foldForSearch} from '../messenger/foldForSearch';
+import {foldForSearch} from '@earshot/protocol';
 
 export interface Country {
   code: CountryCode;

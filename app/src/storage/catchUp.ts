@@ -73,8 +73,7 @@ export class CatchUp<P extends Page> {
     return this.nextRun;
   }
 
-  /** Takes the place of any run that was planned. */
-  runIn(delayMs: number): void {
+  private runIn(delayMs: number): void {
     const {services, socket, inBackground} = this.core;
     this.cancelTimer();
     this.cancelTimer = services.clock.after(delayMs, () => {

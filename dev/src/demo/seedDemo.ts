@@ -8,6 +8,7 @@ import {addDemoCompany} from './company';
 import {seedDocumentSources} from './documentSources';
 import {seedLocations} from './locations';
 import {seedMedia} from './media';
+import {settleChats} from './settleChats';
 
 const SEEDS = [
   seedChats,
@@ -17,6 +18,7 @@ const SEEDS = [
   seedChannels,
   seedLocations,
   seedDocumentSources,
+  settleChats,
 ];
 
 /** Adds the demo company with a working day's traffic, unless it is there already. */

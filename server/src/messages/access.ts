@@ -27,9 +27,12 @@ export async function findMessages(
   const key = await keys.forCompany(companyId, transaction);
   const rows = await queryRows<StoredMessage>(
     db,
-    `SELECT ${COLUMNS} FROM visible_messages
-     WHERE viewer_id = $employeeId AND id = ANY($ids) ORDER BY seq`,
-    {employeeId, ids},
+    // The LIMIT keeps this a look-up for each id, even while PostgreSQL's statistics are stale.
+    `SELECT message.* FROM unnest($ids::uuid[]) wanted_id, LATERAL (
+       SELECT ${COLUMNS} FROM visible_messages
+       WHERE id = wanted_id AND viewer_id = $employeeId LIMIT 1
+     ) message ORDER BY seq`,
+    {employeeId, ids: [...new Set(ids)]},
     transaction,
   );
   return rows.map(row => toMessage(key, row, employeeId));
@@ -60,18 +63,18 @@ export async function historyPage(
   const rows = await queryRows<StoredMessage>(
     services.db,
     `SELECT ${COLUMNS} FROM messages
-     WHERE conversation_id = $conversationId AND seq > $joinedSeq AND seq < $beforeSeq
+     WHERE conversation_id = $conversationId AND seq < $beforeSeq
      ORDER BY seq DESC LIMIT $limit`,
     {
       conversationId,
-      joinedSeq,
       beforeSeq: before?.seq ?? Number.MAX_SAFE_INTEGER,
       limit: HISTORY_PAGE_MESSAGES + 1,
     },
   );
-  const page = rows.slice(0, HISTORY_PAGE_MESSAGES).reverse();
+  const visible = rows.filter(row => Number(row.seq) > joinedSeq);
+  const page = visible.slice(0, HISTORY_PAGE_MESSAGES).reverse();
   return {
     messages: page.map(row => toMessage(key, row, caller.employeeId)),
-    hasMore: rows.length > page.length,
+    hasMore: visible.length > page.length,
   };
 }

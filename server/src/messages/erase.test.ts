@@ -22,6 +22,16 @@ describe('deleting for everyone', () => {
     });
   });
 
+  it("does not show the other members the sender's tick", async () => {
+    const {ana, ben, cleo} = await chatOf(server, 3);
+    const message = await ana.say('Wrong chat');
+    await cleo.receive(message);
+
+    await ana.remove(message);
+
+    expect((await ben.socket.next('message.deleted')).tick).toBe('sent');
+  });
+
   it('leaves no content in the database', async () => {
     const {ana} = await chatOf(server, 2);
     const message = await ana.say('Wrong chat');

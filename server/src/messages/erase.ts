@@ -32,18 +32,27 @@ async function eraseContent(
 
 export async function deleteMessage(services: Services, caller: Caller, id: string): Promise<void> {
   const {companyId} = caller;
-  const {data, memberIds} = await inChangeOrder(services, companyId, async (_seq, transaction) => {
-    const message = await findMessage(services, caller, id, transaction);
-    if (message.senderId !== caller.employeeId || message.kind === 'system') {
-      throw new Refusal(403, 'not_yours', 'You can delete only messages that you wrote');
-    }
-    if (services.clock.now() - Date.parse(message.createdAt) > DELETE_WINDOW_MS) {
-      throw new Refusal(403, 'too_late', 'Messages can be deleted for one hour');
-    }
-    await eraseContent(services, companyId, [id], transaction);
-    const chat = await findConversation(services, caller, message.conversationId, transaction);
-    return {data: await findMessage(services, caller, id, transaction), memberIds: chat.memberIds};
-  });
+  const {deleted, memberIds} = await inChangeOrder(
+    services,
+    companyId,
+    async (_seq, transaction) => {
+      const message = await findMessage(services, caller, id, transaction);
+      if (message.senderId !== caller.employeeId || message.kind === 'system') {
+        throw new Refusal(403, 'not_yours', 'You can delete only messages that you wrote');
+      }
+      if (services.clock.now() - Date.parse(message.createdAt) > DELETE_WINDOW_MS) {
+        throw new Refusal(403, 'too_late', 'Messages can be deleted for one hour');
+      }
+      await eraseContent(services, companyId, [id], transaction);
+      const chat = await findConversation(services, caller, message.conversationId, transaction);
+      return {
+        deleted: await findMessage(services, caller, id, transaction),
+        memberIds: chat.memberIds,
+      };
+    },
+  );
+  // One event goes to everyone, and how far the message got is only for its sender to know.
+  const data = {...deleted, tick: 'sent' as const};
   services.hub.toEmployees(companyId, memberIds, {type: 'message.deleted', data});
 }
 

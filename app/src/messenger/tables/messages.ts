@@ -1,7 +1,12 @@
-import {type Message, type MessageKind, TICKS, type TickUpdate} from '@earshot/protocol';
+import {
+  type Message,
+  type MessageKind,
+  TICKS,
+  type TickUpdate,
+  foldForSearch,
+} from '@earshot/protocol';
 
 import type {SqlQueries, SqlValue} from '../../device/types';
-import {foldForSearch} from '../foldForSearch';
 import {searchableText} from '../searchableText';
 import type {ChatMessage, ChatMessageOf} from '../types';
 
