@@ -33,7 +33,7 @@ export async function listDevices(
   }));
 }
 
-/** Closes their sockets too, and answers with how many sessions there were. */
+/** Closes their sockets and stops their pushes too, and answers with how many sessions there were. */
 export async function endSessions(
   {db, clock, hub}: Services,
   {companyId, ...which}: Sessions,
@@ -45,6 +45,7 @@ export async function endSessions(
     {where: {...which, revokedAt: null}, returning: true, transaction},
   );
   const sessionIds = ended.map(session => session.id);
+  await db.PushDevice.destroy({where: {sessionId: sessionIds}, transaction});
   afterCommit(transaction, () => hub.endSessions(companyId, sessionIds, reason));
   return count;
 }

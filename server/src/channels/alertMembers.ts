@@ -2,6 +2,7 @@ import type {PttChannel, TransmissionRef} from '@earshot/protocol';
 
 import {recordAudit} from '../audit/recordAudit';
 import type {Caller} from '../auth/caller';
+import {pushToEmployees} from '../push/sendPushes';
 import type {Services} from '../services';
 
 /** Calls the other members to an emergency or a one-to-one transmission, listening or not. */
@@ -16,6 +17,7 @@ export function alertMembers(
     const otherIds = channel.memberIds.filter(id => id !== speakerId);
     const data = {channelId, transmissionId, speakerId, isEmergency};
     hub.toEmployees(speaker.companyId, otherIds, {type: 'ptt.alert', data});
+    pushToEmployees(services, otherIds, {kind: isEmergency ? 'emergency' : 'talk', id: channelId});
   }
   if (isEmergency) {
     const act = `Called an emergency on the channel ${channel.name}`;

@@ -8,6 +8,7 @@ import {SetupProblem} from '../setupProblem';
 import {systemClock} from './clock';
 import {createDiskFileStore} from './diskFileStore';
 import type {FileStore} from './fileStore';
+import {createHttpPushRelay} from './httpPushRelay';
 import {createKannelSms} from './kannelSms';
 import {createLocalBus} from './localBus';
 import {RedisBus} from './redisBus';
@@ -40,7 +41,7 @@ export async function productionGateways(env: Environment): Promise<Gateways> {
     files: await openFileStore(env),
     log,
     makeCode: randomCode,
-    pushRelay: null,
+    pushRelay: env.PUSH_RELAY_URL ? createHttpPushRelay(env.PUSH_RELAY_URL) : null,
     sms: createKannelSms(env.KANNEL_URL),
   };
 }

@@ -1,7 +1,36 @@
-import type {Sequelize} from 'sequelize';
+import {
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type PushModels = object;
+import type {PushDevice} from '@earshot/protocol';
 
-export function definePushModels(_sequelize: Sequelize): PushModels {
-  return {};
+interface PushDeviceRow
+  extends
+    PushDevice,
+    Model<InferAttributes<PushDeviceRow>, InferCreationAttributes<PushDeviceRow>> {
+  sessionId: string;
+  employeeId: string;
+  updatedAt: Date;
+}
+
+export interface PushModels {
+  PushDevice: ModelStatic<PushDeviceRow>;
+}
+
+export function definePushModels(sequelize: Sequelize): PushModels {
+  return {
+    PushDevice: sequelize.define<PushDeviceRow>('pushDevice', {
+      sessionId: {type: DataTypes.UUID, primaryKey: true},
+      employeeId: DataTypes.UUID,
+      platform: DataTypes.TEXT,
+      token: DataTypes.TEXT,
+      hasSound: DataTypes.BOOLEAN,
+      updatedAt: DataTypes.DATE,
+    }),
+  };
 }
