@@ -1,6 +1,7 @@
 import {combineSlices} from '@reduxjs/toolkit';
 
 import {accountSlice} from './accountSlice';
+import {alertsSlice} from './alertsSlice';
 import {callSlice} from './callSlice';
 import {channelsSlice} from './channelsSlice';
 import {chatsSlice} from './chatsSlice';
@@ -15,6 +16,7 @@ import {talkSlice} from './talkSlice';
 
 export const allSlices = combineSlices(
   accountSlice,
+  alertsSlice,
   callSlice,
   channelsSlice,
   chatsSlice,
