@@ -44,6 +44,19 @@ it('marks as read only the messages that have been on screen', async () => {
   expect(await readAtOf(20)).toBeNull();
 });
 
+it('stays at the first unread message when the unread ones just overfill the screen', async () => {
+  const {ana, ben} = await chatOf(server, 2);
+  const [first] = await ben.count(12);
+  const phone = await openPhoneOf(browser, ana.person);
+  await openChat(phone, 'Ben Okoro');
+  await expect.poll(() => ben.tickOf(first!)).toBe('read');
+
+  const latest = await ben.say('One more');
+
+  await expect.poll(() => ben.tickOf(latest)).toBe('delivered_to_all');
+  expect(await isInView(phone, 'New messages')).toBe(true);
+});
+
 it('jumps from the first unread message to the latest', async () => {
   const {phone} = await openLongChat({isRead: false});
 

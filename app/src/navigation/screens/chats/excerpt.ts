@@ -1,4 +1,4 @@
-import {foldForSearch} from '../../../messenger/foldForSearch';
+import {foldForSearch} from '@earshot/protocol';
 
 const WORDS_IN_ROW = 5;
 const WORDS_BEFORE_MATCH = 2;

@@ -116,6 +116,23 @@ describe('sending', () => {
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
   });
 
+  it('shows why a message failed in a group that the sender was taken out of', async () => {
+    const {ana, ben, admin} = await directChat();
+    const {body} = await admin.post('/admin/groups', {
+      name: 'Yard',
+      memberIds: [ana, ben].map(idOf),
+    });
+    await openChat(ana, 'Yard');
+    ana.services.network.set({isConnected: false});
+    await sendText('Anyone there?');
+    await admin.patch(`/admin/groups/${body.group.id}`, {memberIds: [idOf(ben)]});
+
+    ana.services.network.set({isConnected: true});
+
+    expect(await screen.findByText('You are no longer in this group.')).toBeOnTheScreen();
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  });
+
   it('closes the composer and the call button once the colleague is deactivated', async () => {
     const {ana, ben, admin} = await directChat('Morning');
     await openChat(ana, 'Ben Okoro');

@@ -1,6 +1,4 @@
-import type {BusinessGroup, Employee} from '@earshot/protocol';
-
-import {foldForSearch} from '../../../messenger/foldForSearch';
+import {type BusinessGroup, type Employee, foldForSearch} from '@earshot/protocol';
 
 /** Folding 10,000 people costs far more than searching them, so each record is folded once. */
 const foldedEmployees = new WeakMap<Employee, string>();

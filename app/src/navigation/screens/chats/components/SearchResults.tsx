@@ -3,10 +3,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 
+import {foldForSearch} from '@earshot/protocol';
+
 import {PageList} from '../../../../components/layout/PageList';
 import {EmptyState} from '../../../../components/states/EmptyState';
 import {SectionTitle} from '../../../../components/text/SectionTitle';
-import {foldForSearch} from '../../../../messenger/foldForSearch';
 import type {Chat, ChatMessage} from '../../../../messenger/types';
 import {selectChatTitle, selectChats} from '../../../../redux/chatsSlice';
 import {useAppSelector} from '../../../../redux/hooks';

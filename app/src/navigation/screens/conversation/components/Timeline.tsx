@@ -1,10 +1,11 @@
 import {FlashList, type FlashListRef, type ListRenderItem} from '@shopify/flash-list';
 import {type ReactNode, useCallback, useRef, useState} from 'react';
-import {type NativeScrollEvent, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useSession} from '../../../../contexts/SessionContext';
 import type {Chat, Thread} from '../../../../messenger/types';
 import {type TimelineRow, UNREAD_LINE_KEY, startIndexOf} from '../timeline';
+import {useFollowing} from '../useFollowing';
 import {useOlderMessages} from '../useOlderMessages';
 import {useOnSend} from '../useOnSend';
 import {useReadReceipts} from '../useReadReceipts';
@@ -15,8 +16,6 @@ import {MessageRow} from './MessageRow';
 import {OlderMessages} from './OlderMessages';
 import {UnreadLine} from './UnreadLine';
 
-/** Within this share of a screen from the end, the list follows new messages. */
-const FOLLOW_SCREENS = 0.25;
 /** The next page is fetched this far ahead, so that it is in place before it is reached. */
 const PREFETCH_SCREENS = 1;
 
@@ -27,24 +26,16 @@ interface TimelineProps {
   onHold(messageId: string): void;
 }
 
-function isAwayFromEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return below > layoutMeasurement.height * FOLLOW_SCREENS;
-}
-
 export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactNode {
   const {messenger, inBackground} = useSession();
   const list = useRef<FlashListRef<TimelineRow>>(null);
   const rows = useTimeline(thread);
   const older = useOlderMessages(chat.id);
   const readWatchers = useReadReceipts(list, rows);
-  const [isAway, setIsAway] = useState(false);
   // The row to open at, or null for the end. A new one starts the list afresh.
   const [startKey, setStartKey] = useState<string | null>(foundId ?? UNREAD_LINE_KEY);
+  const startIndex = startIndexOf(rows, startKey);
+  const following = useFollowing(startIndex === undefined);
   const isGroup = chat.kind !== 'direct';
 
   async function showLatest(): Promise<void> {
@@ -89,10 +80,10 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
         keyExtractor={row => row.key}
         getItemType={row => (row.type === 'message' ? row.message.kind : row.type)}
         renderItem={renderRow}
-        initialScrollIndex={startIndexOf(rows, startKey)}
+        initialScrollIndex={startIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
-          autoscrollToBottomThreshold: thread.hasNewer ? undefined : FOLLOW_SCREENS,
+          autoscrollToBottomThreshold: thread.hasNewer ? undefined : following.threshold,
         }}
         ListHeaderComponent={<OlderMessages exist={thread.hasOlder} {...older} />}
         onStartReached={thread.hasOlder ? older.load : undefined}
@@ -100,11 +91,11 @@ export function Timeline({chat, thread, foundId, onHold}: TimelineProps): ReactN
         onEndReached={() => thread.hasNewer && inBackground(messenger.threads.loadNewer(chat.id))}
         onEndReachedThreshold={PREFETCH_SCREENS}
         {...readWatchers}
-        onScroll={event => setIsAway(isAwayFromEnd(event.nativeEvent))}
+        onScroll={following.onScroll}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {(isAway || thread.hasNewer) && (
+      {(following.isAway || thread.hasNewer) && (
         <JumpToLatest unreadCount={chat.unreadCount} onPress={() => inBackground(showLatest())} />
       )}
     </>
