@@ -68,6 +68,18 @@ it('does not take a mute for an underrun', () => {
   expect(delaysMs.at(-1)).toBe(80);
 });
 
+it('fills its buffer again after the sender has dropped a frame', () => {
+  const {speaker, talk, mute, delaysMs} = setUp();
+  talk(400);
+  speaker.play(100);
+  talk(1000);
+  mute(FRAME_MS);
+
+  talk(400);
+
+  expect(delaysMs.at(-1)).toBe(120);
+});
+
 it.each([280, 2000, 2120, 2240])('is current within a second of a %i ms stall', stallMs => {
   const {talk, stall} = setUp();
   talk(400);

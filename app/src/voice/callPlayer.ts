@@ -45,9 +45,11 @@ export function createCallPlayer(
     surplusForMs = surplusMs > ALLOWED_SURPLUS_MS ? surplusForMs + FRAME_MS : 0;
   }
 
-  function playOrGather(samples: Samples): void {
+  // Speech is broken at a gap anyway, so that is the moment to fill a buffer that has run low.
+  function playOrGather(samples: Samples, followsOn: boolean): void {
+    const mayWait = !followsOn || gathered.length > 0 || queue.queuedMs() === 0;
     gathered.push(samples);
-    if (queue.queuedMs() === 0 && gathered.length * FRAME_MS < target.ms()) {
+    if (mayWait && queue.queuedMs() + gathered.length * FRAME_MS < target.ms()) {
       return;
     }
     for (const ready of gathered) {
@@ -71,7 +73,7 @@ export function createCallPlayer(
       skipAheadIfFarBehind();
       trackSurplus();
       if (surplusForMs < SURPLUS_PATIENCE_MS) {
-        playOrGather(decodeAdpcm(frame.payload));
+        playOrGather(decodeAdpcm(frame.payload), followsOn);
       }
     },
     isLinkWeak: () => target.ms() >= WEAK_LINK_BUFFER_MS,
