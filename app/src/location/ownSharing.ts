@@ -30,6 +30,8 @@ export class OwnSharing {
 
     const checkTracking = (): void => inBackground(this.turns.runExclusive(() => this.track()));
     socket.on('session.ready', () => this.tellOfStop());
+    // In case the server failed to store it.
+    socket.on('session.pulse', () => this.tellOfStop());
     socket.on('location.ended', ({shareId}) => inBackground(this.endedByServer(shareId)));
     onClose(() => this.turns.runExclusive(() => this.close()));
     onClose(watch(store, selectIsInFront, isInFront => isInFront && checkTracking()));

@@ -1,11 +1,12 @@
-import {createElement} from 'react';
+import {createElement, useEffect} from 'react';
 import {Pressable} from 'react-native';
 
 import type {Position} from '@earshot/protocol';
 
 import type {MapProps, PlacesDevice, Point} from '../../src/device/places/types';
 
-function MarkerButtons({markers}: MapProps) {
+function MarkerButtons({target, markers, onMoved}: MapProps) {
+  useEffect(() => onMoved?.(target), [onMoved, target]);
   return markers.map(({id, label, view, onPress}) =>
     createElement(Pressable, {key: id, role: 'button', 'aria-label': label, onPress}, view),
   );

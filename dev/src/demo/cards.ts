@@ -22,7 +22,7 @@ export async function seedCards(services: Services, crew: DemoCrew): Promise<voi
   });
   await post(at(services, '08:22'), ana, await chatBetween(services, ana, tom), {
     kind: 'location',
-    payload: {lat: 39.2519, lng: -76.5369, accuracyM: 6},
+    payload: {lat: 39.2508, lng: -76.5375, accuracyM: 6},
   });
   await post(at(services, '10:40', 4), omar, await chatBetween(services, omar, ana), {
     kind: 'contact',

@@ -7,11 +7,11 @@ import type {DemoCrew} from './company';
 import type {DemoPerson} from './staff';
 
 const SHARERS: {person: DemoPerson; lat: number; lng: number; minutesAgo: number}[] = [
-  {person: 'marek', lat: 39.2541, lng: -76.5362, minutesAgo: 0},
-  {person: 'priya', lat: 39.2526, lng: -76.5394, minutesAgo: 4},
-  {person: 'tom', lat: 39.2492, lng: -76.5378, minutesAgo: 42},
-  {person: 'sofia', lat: 39.2553, lng: -76.5391, minutesAgo: 1},
-  {person: 'henrik', lat: 39.25532, lng: -76.53905, minutesAgo: 1},
+  {person: 'marek', lat: 39.2545, lng: -76.5368, minutesAgo: 0},
+  {person: 'priya', lat: 39.2532, lng: -76.5415, minutesAgo: 4},
+  {person: 'tom', lat: 39.2492, lng: -76.5408, minutesAgo: 42},
+  {person: 'sofia', lat: 39.2553, lng: -76.5401, minutesAgo: 1},
+  {person: 'henrik', lat: 39.25532, lng: -76.54005, minutesAgo: 1},
 ];
 
 export async function seedLocations(services: Services, crew: DemoCrew): Promise<void> {

@@ -3,7 +3,7 @@ import type {PlacesDevice} from '@earshot/app/src/device/places/types';
 import {DrawnMap} from './DrawnMap';
 
 /** On the demo company's quay. */
-const POSITION = {lat: 39.2512, lng: -76.5346, accuracyM: 8};
+const POSITION = {lat: 39.2528, lng: -76.5388, accuracyM: 8};
 
 export function createBrowserPlaces(): PlacesDevice {
   return {
@@ -13,6 +13,7 @@ export function createBrowserPlaces(): PlacesDevice {
     stopTracking: async () => {},
     onTracked: () => () => {},
     mapsUrlOf: ({lat, lng}) => `geo:${lat},${lng}`,
-    MapView: DrawnMap,
+    // `?noMap` in the address plays an Android build with no Maps key.
+    MapView: new URLSearchParams(location.search).has('noMap') ? null : DrawnMap,
   };
 }

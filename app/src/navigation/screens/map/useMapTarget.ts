@@ -3,16 +3,20 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import type {Region} from '../../../device/places/types';
 import type {Pin} from '../../../location/pins';
 import {regionAround} from '../../../location/regions';
+import {useAppSelector} from '../../../redux/hooks';
+import {selectLocationsPhase} from '../../../redux/locationSlice';
 import {type MapFocus, pinInFocus} from './mapFocus';
 
-/** Where the map is sent: around everyone at first, and to a pin each time that one is asked for. */
+/** Where the map is sent: to the pin that was asked for, or else around everyone. */
 export function useMapTarget(pins: Pin[], focus?: MapFocus): [Region, (target: Region) => void] {
+  const phase = useAppSelector(selectLocationsPhase);
   const focused = pinInFocus(pins, focus);
-  const [target, setTarget] = useState(() => regionAround(focused ? [focused] : pins));
+  const frame = (): Region => regionAround(focused ? [focused] : pins);
+  const [target, setTarget] = useState(frame);
 
-  // Not when the pin moves, which would pull the map from under a finger.
-  const showFocused = useEffectEvent(() => focused && setTarget(regionAround([focused])));
-  useEffect(() => showFocused(), [focus, focused?.id]);
+  // Again when the live pins first arrive. Not when one moves, which would pull at a finger's pan.
+  const reframe = useEffectEvent(() => setTarget(frame()));
+  useEffect(() => reframe(), [focus, focused?.id, phase]);
 
   return [target, setTarget];
 }

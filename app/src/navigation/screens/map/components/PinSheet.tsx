@@ -33,7 +33,7 @@ export function PinSheet({pin, onClose}: PinSheetProps): ReactNode {
   const openWalkieTalkie = useOpenWalkieTalkie();
   const backgroundColor = useColors().slateTint;
   const {id, employeeId, conversationId} = pin;
-  const details = [pinAge(pin, useNow()), accuracy(pin)].filter(Boolean).join(' · ');
+  const details = [pinAge(pin, useNow()), accuracy(pin)].filter(Boolean).join('\n');
 
   function call(): void {
     onClose();

@@ -20,6 +20,7 @@ import {
 } from '../../../../redux/locationSlice';
 import type {RootState} from '../../../../redux/slices';
 import {FLOATING_SHADOW} from '../../../../theme/sizes';
+import {useColors} from '../../../../theme/useColors';
 
 const DURATIONS = [
   {label: '15 min', value: 15 * MINUTE_MS},
@@ -53,7 +54,7 @@ export function SharingCard({onStarted}: SharingCardProps): ReactNode {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, {borderColor: useColors().divider}]}>
       <View style={styles.head}>
         <View style={styles.texts}>
           <Text variant="rowTitle">Share my location</Text>
@@ -90,8 +91,8 @@ function selectStatus(state: RootState, ownId: string): string {
 }
 
 const styles = StyleSheet.create({
-  card: {margin: 12, paddingVertical: 10, gap: 2, boxShadow: FLOATING_SHADOW},
-  head: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14},
+  card: {margin: 10, borderWidth: 1, paddingVertical: 10, gap: 2, boxShadow: FLOATING_SHADOW},
+  head: {flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12},
   texts: {flex: 1},
-  durations: {paddingHorizontal: 14},
+  durations: {paddingHorizontal: 11},
 });
