@@ -1,14 +1,9 @@
-import {type Employee, toAsciiDigits} from '@earshot/protocol';
+import {type Employee, foldForSearch, toAsciiDigits} from '@earshot/protocol';
 
 type Searchable = Pick<Employee, 'fullName' | 'jobTitle' | 'team' | 'phoneE164'>;
 
-/** Letters whose stroke is not an accent to Unicode. */
-const PLAIN_LETTERS: Record<string, string> = {ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss'};
-
 function fold(text: string): string {
-  return toAsciiDigits(text.normalize('NFKD').toLowerCase())
-    .replace(/[\p{M}'’]/gu, '')
-    .replace(/[łøđıß]/g, letter => PLAIN_LETTERS[letter] ?? letter);
+  return toAsciiDigits(foldForSearch(text));
 }
 
 /** Prepares people once, so that each keystroke only compares strings. */
