@@ -12,7 +12,7 @@ const HAPTICS = {
   hailed: 'success',
 } satisfies Partial<Record<Tone, HapticKind>>;
 
-export type Cue = keyof typeof HAPTICS;
+type Cue = keyof typeof HAPTICS;
 
 /** A tone with its haptic, so that Talk can be worked without looking. */
 export function giveCue({services, store}: SessionCore, cue: Cue, {isSilent = false} = {}): void {

@@ -1,4 +1,5 @@
 import {selectHasLiveCall} from '../redux/callSlice';
+import {selectIsRecordingVoiceNote} from '../redux/mediaSlice';
 import type {RootState} from '../redux/slices';
 import {type Playing, playbackChanged, selectTalk} from '../redux/talkSlice';
 import {watch} from '../redux/watch';
@@ -9,7 +10,7 @@ import type {Clip} from './clip';
 const MAX_WAITING = 10;
 
 function selectIsSpeaking(state: RootState): boolean {
-  return selectTalk(state).phase === 'speaking';
+  return selectTalk(state).phase === 'speaking' || selectIsRecordingVoiceNote(state);
 }
 
 /** Plays one transmission at a time: an emergency, then live talk as it came, then a replay. */
@@ -69,7 +70,7 @@ export class PlayQueue {
     this.playNext();
   }
 
-  /** Nothing plays while this phone speaks, or its microphone would pass it on. */
+  /** Nothing plays while the person speaks, or the microphone would pass it on. */
   private mostUrgent(clips: Clip[]): Clip | undefined {
     if (selectIsSpeaking(this.core.store.getState())) {
       return undefined;

@@ -19,8 +19,7 @@ export interface Press {
   pressedAt: number;
 }
 
-export type ActiveTalk =
-  (Press & {phase: 'requesting'}) | (Press & {phase: 'speaking'; streamId: number});
+type ActiveTalk = (Press & {phase: 'requesting'}) | (Press & {phase: 'speaking'; streamId: number});
 
 /** This phone's own use of the floor. `stopped` lasts as long as its reason is on screen. */
 export type Talk =

@@ -27,8 +27,9 @@ export function selectTalkMode(state: RootState, channelId: string): TalkMode {
     return 'onCall';
   }
   const speakerId = selectChannel(state, channelId)?.floor.speakerId;
+  const wasRefused = talk.phase === 'stopped' && talk.reason === 'busy';
   // After a release, the floor is in this person's name until the server's answer is back.
-  const hasJustLetGo = speakerId === selectMyId(state) && talk.phase !== 'clear';
+  const hasJustLetGo = speakerId === selectMyId(state) && talk.phase !== 'clear' && !wasRefused;
   if (speakerId && !hasJustLetGo) {
     return 'busy';
   }

@@ -8,7 +8,7 @@ import {checkInHistory, summarise} from './history';
 
 const MAX_WAITING_PLAYS = 50_000;
 
-export interface Play {
+interface Play {
   transmissionId: string;
   employeeId: string;
   wasLive: boolean;

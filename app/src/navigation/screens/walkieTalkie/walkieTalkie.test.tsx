@@ -1,4 +1,4 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {renderApp} from '../../../../testing/renderApp';
 import {sequences} from '../../../../testing/speech';
@@ -80,6 +80,17 @@ it('ends the transmission when the screen is left', async () => {
 
   await ben.floorFreed();
   expect(ana.services.audio.microphone.isOpen()).toBe(false);
+});
+
+it('moves the sound to the earpiece only until the screen is left', async () => {
+  const {ana} = await onTheChannel();
+  const {session} = ana.services.audio;
+  await userEvent.press(await screen.findByRole('switch', {name: 'Speaker'}));
+  const onTheScreen = session.currentUse();
+
+  await userEvent.press(await button('Back'));
+
+  await waitFor(() => expect([onTheScreen, session.currentUse()]).toEqual(['call', 'listening']));
 });
 
 it('lets a screen reader start and stop with a tap each', async () => {
