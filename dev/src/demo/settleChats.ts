@@ -31,7 +31,7 @@ function renumber(services: Services, companyId: string, messages: Sent[]): Prom
   return services.db.transaction(async transaction => {
     const firstSeq = await reserveSeqs(services, companyId, ids.length, transaction);
     await services.db.sequelize.query(
-      'UPDATE messages SET seq = $firstSeq + array_position($ids::uuid[], id) - 1 WHERE id = ANY($ids)',
+      'UPDATE messages SET seq = $firstSeq::bigint + array_position($ids::uuid[], id) - 1 WHERE id = ANY($ids)',
       {bind: {ids, firstSeq}, transaction},
     );
   });
