@@ -153,3 +153,14 @@ it('a new chat', async () => {
   await phone.getByRole('heading', {name: 'Transformer lift'}).waitFor();
   await capture(phone, 'chats/no-messages');
 });
+
+it('a refused permission, asked for from a sheet', async () => {
+  const {ana} = await chatOf(server, 3);
+  const phone = await openPhoneOf(browser, ana.person, {refuse: ['camera']});
+  await openChat(phone, 'Night shift');
+  await tap(phone, 'Attach');
+  await tap(phone, 'Photo/Video');
+  await tap(phone, /^Take/);
+  await phone.getByText('Earshot needs the camera').waitFor();
+  await capture(phone, 'chats/permission');
+});

@@ -1,5 +1,6 @@
 import {type ReactNode, useEffect} from 'react';
 
+import {useQuietChat} from '../../../alerts/useQuietChat';
 import {useSession} from '../../../contexts/SessionContext';
 import {selectChat} from '../../../redux/chatsSlice';
 import {selectEmployee} from '../../../redux/directorySlice';
@@ -16,6 +17,7 @@ export function ConversationScreen({route}: ScreenProps<'Conversation'>): ReactN
   const {employeeId, messenger} = useSession();
   const chat = useAppSelector(state => selectChat(state, conversationId));
   const peer = useAppSelector(state => (chat?.peerId ? selectEmployee(state, chat.peerId) : null));
+  useQuietChat(conversationId);
   useEffect(
     () => messenger.threads.open(conversationId, messageId),
     [messenger, conversationId, messageId],
