@@ -14,7 +14,7 @@ import {
 
 /** The longest emoji takes 15. Without a bound, one letter could carry any number of accents. */
 const MAX_CODE_UNITS_A_CHARACTER = 16;
-export const MAX_RECEIPTS_AN_EVENT = 1000;
+const MAX_RECEIPTS_AN_EVENT = 1000;
 export const HISTORY_PAGE_MESSAGES = 50;
 export const TEXT_TOO_LONG = 'Messages are limited to 4,000 characters';
 

@@ -4,8 +4,8 @@ import type {MediaKind, MediaPayload} from './attachments';
 import {instantField, lineField, nameField, optionalLineField} from './fields';
 import {position} from './locations';
 
-export const MAX_URL_CHARACTERS = 4000;
-export const MAX_NOTE_CHARACTERS = 1000;
+const MAX_URL_CHARACTERS = 4000;
+const MAX_NOTE_CHARACTERS = 1000;
 export const MAX_CONTACT_PHONES = 10;
 const MAX_EMAIL_CHARACTERS = 254;
 

@@ -2,6 +2,7 @@ import type {Transaction} from 'sequelize';
 
 import {ensureDirectChat} from '../conversations/startConversation';
 import {afterCommit} from '../db/transaction';
+import {pushMessages} from '../push/sendPushes';
 import type {Services} from '../services';
 import {type Post, storeMessages} from './storeMessages';
 
@@ -33,11 +34,10 @@ export async function postMissedCall(
   const outcomeOf = await storeMessages(services, companyId, [post], transaction);
   const outcome = outcomeOf(post);
   if (outcome.is === 'stored') {
-    afterCommit(transaction, () =>
-      services.hub.toEmployees(companyId, outcome.memberIds, {
-        type: 'message.new',
-        data: outcome.message,
-      }),
-    );
+    const {memberIds, message} = outcome;
+    afterCommit(transaction, () => {
+      services.hub.toEmployees(companyId, memberIds, {type: 'message.new', data: message});
+      pushMessages(services, [message]);
+    });
   }
 }

@@ -1,5 +1,6 @@
 import type {Message} from '@earshot/protocol';
 
+import {pushMessages} from '../push/sendPushes';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {refuseEvent} from '../socket/refuseEvent';
@@ -59,4 +60,9 @@ export async function sendMessages(
   for (const post of posts) {
     answer(services, companyId, post, outcomeOf(post));
   }
+  const stored = posts.map(outcomeOf).filter(outcome => outcome.is === 'stored');
+  pushMessages(
+    services,
+    stored.map(outcome => outcome.message),
+  );
 }

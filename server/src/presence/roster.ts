@@ -39,7 +39,7 @@ export class Roster {
 
   /** Renews this node's lease, and takes the people of any node that has lost its own offline. */
   async sweep(): Promise<void> {
-    const {db, clock} = this.services;
+    const {db, clock, hub} = this.services;
     await this.saves.add(this.nodeId, []);
     const stranded = await queryRows<Person>(
       db,
@@ -50,6 +50,8 @@ export class Roster {
     );
     await this.markSeen(stranded);
     this.onChange(stranded);
+    // The node may have died between a commit and its announcement.
+    new Set(stranded.map(person => person.companyId)).forEach(id => hub.askCompanyToSync(id));
   }
 
   markConnectedSeen(): Promise<void> {
