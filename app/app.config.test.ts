@@ -1,5 +1,7 @@
 import {execFileSync} from 'node:child_process';
 
+import {CALL_ACTIVITY} from './src/device/alerts/callWindow';
+
 interface Element {
   $: Record<string, string>;
   action: Element[];
@@ -132,6 +134,20 @@ describe('the Android manifest', () => {
     expect(activity.$['android:showWhenLocked']).toBeUndefined();
   });
 
+  it('lets only the call activity over the lock screen, where no other app can start it', () => {
+    const overLock = application.activity.filter(({$}: Element) => $['android:showWhenLocked']);
+
+    expect(overLock).toMatchObject([
+      {
+        $: {
+          'android:name': CALL_ACTIVITY,
+          'android:exported': 'false',
+          'android:launchMode': 'singleInstance',
+        },
+      },
+    ]);
+  });
+
   it("carries the operator's Maps key", () => {
     expect(application['meta-data']).toContainEqual({
       $: {'android:name': 'com.google.android.geo.API_KEY', 'android:value': 'maps-key'},
@@ -187,6 +203,7 @@ it("entitles iOS to pushes, its server's links and the share extension's group",
   expect(ios.entitlements).toEqual({
     'aps-environment': expect.any(String),
     'com.apple.developer.associated-domains': ['applinks:earshot.example.com'],
+    'com.apple.developer.usernotifications.time-sensitive': true,
     'com.apple.security.application-groups': ['group.com.example.earshot'],
   });
 });

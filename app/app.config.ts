@@ -33,6 +33,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     associatedDomains: serverHosts.map(host => `applinks:${host}`),
+    entitlements: {'com.apple.developer.usernotifications.time-sensitive': true},
     infoPlist: {
       NSAppTransportSecurity: {NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true},
     },
@@ -55,6 +56,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withPermissions.ts',
     './plugins/withNotifee.ts',
+    './plugins/withCallActivity.ts',
     ['expo-dev-client', {addGeneratedScheme: false}],
     ['expo-sqlite', {useSQLCipher: true}],
     ['react-native-maps', {androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY}],
@@ -64,6 +66,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: ACCENT,
+        sounds: ['./assets/ring.wav'],
         enableBackgroundRemoteNotifications: true,
       },
     ],

@@ -5,10 +5,10 @@ import './testing/nativeLibraries';
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
-function launch() {
+function launch(component = 'main') {
   process.env.EXPO_PUBLIC_SERVER_URL = 'https://earshot.example.com/';
   jest.requireActual('./index');
-  const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main')!;
+  const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === component)!;
   const Root = provideRoot();
   render(<Root />);
 }
@@ -17,6 +17,15 @@ it('starts at Sign-in on the real adapters', async () => {
   launch();
 
   expect(await screen.findByRole('heading', {name: 'Welcome to Earshot'})).toBeOnTheScreen();
+});
+
+it('draws nothing over the lock screen without a call', async () => {
+  launch();
+  await screen.findByRole('heading');
+
+  launch('call');
+
+  expect(screen.queryByText(/./)).toBeNull();
 });
 
 it('takes the splash away once there is a screen', async () => {

@@ -18,9 +18,11 @@ interface AppProps {
   runtime: Runtime;
   /** Called once the first screen is drawn. */
   onReady?(): void;
+  /** Shown in place of the app's screens. */
+  children?: ReactNode;
 }
 
-export function App({runtime, onReady}: AppProps): ReactNode {
+export function App({runtime, onReady, children}: AppProps): ReactNode {
   const {services, store} = runtime;
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const hasStarted = useSyncExternalStore(
@@ -48,7 +50,7 @@ export function App({runtime, onReady}: AppProps): ReactNode {
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
                 onError={error => services.crashReports.report(error)}>
-                <RootNavigator />
+                {children ?? <RootNavigator />}
               </ErrorBoundary>
             </RuntimeContext>
           </Provider>

@@ -17,6 +17,19 @@ jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-calendar', () => ({}));
 jest.mock('expo-contacts', () => ({}));
+jest.mock('expo-notifications', () => {
+  if (jest.requireActual('react-native').Platform.OS === 'android') {
+    throw new Error('expo-notifications is left out of the Android build');
+  }
+  return {
+    BackgroundNotificationTaskResult: {NewData: 0},
+    addNotificationResponseReceivedListener: jest.fn(),
+    clearLastNotificationResponse: jest.fn(),
+    getDevicePushTokenAsync: jest.fn(),
+    getLastNotificationResponse: jest.fn(() => null),
+    registerTaskAsync: jest.fn(),
+  };
+});
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('react-native-incall-manager', () => ({}));

@@ -83,7 +83,7 @@ export async function openSession(options: SessionOptions): Promise<Session> {
   stayConnected(core);
   try {
     const session = {...core, ...(await startParts(core)), close};
-    await startAlerts(session);
+    startAlerts(session);
     core.socket.open();
     return session;
   } catch (error) {

@@ -1,3 +1,4 @@
+import {clearAlerts} from '../alerts/clearAlerts';
 import type {Services} from '../device/services';
 import {phoneWiped} from '../redux/accountSlice';
 import type {AppStore} from '../redux/store';
@@ -8,6 +9,7 @@ export async function wipePhone(services: Services, store: AppStore): Promise<vo
   const steps = [
     services.sqlite.erase(),
     services.media.eraseAll(),
+    clearAlerts(services.alerts),
     services.places.stopTracking(),
   ];
   await Promise.all(steps.map(step => step.catch(services.crashReports.report)));
