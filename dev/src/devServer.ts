@@ -9,14 +9,18 @@ import {systemClock} from '@earshot/server/src/gateways/clock';
 import {createDiskFileStore} from '@earshot/server/src/gateways/diskFileStore';
 import {createLocalBus} from '@earshot/server/src/gateways/localBus';
 import {RedisBus} from '@earshot/server/src/gateways/redisBus';
+import {SERVER_TIMEOUTS} from '@earshot/server/src/http/timeouts';
 import {listen} from '@earshot/server/src/listen';
 import {createLog} from '@earshot/server/src/log';
 import type {Gateways} from '@earshot/server/src/services';
 
 import {checkPortIsFree} from './checkPortIsFree';
+import {demoFiles} from './demo/documentFiles';
+import {pointSourcesAtStandIns} from './demo/documentSources';
 import {DEMO_SIGN_IN_CODE} from './demo/logins';
 import {seedDemo} from './demo/seedDemo';
 import {devSettings} from './devSettings';
+import {documentServers} from './documentServers/documentServers';
 import {devDatabaseUrl} from './postgres/databases';
 import {projectPath} from './projectPath';
 import type {Reach} from './reach';
@@ -54,13 +58,14 @@ export async function startDevServer(
   });
   const server = await createServer(settings, await devGateways());
   await seedDemo(server.services);
+  await pointSourcesAtStandIns(server.services, publicUrl);
 
   const front = express().use(cors({origin: PREVIEW_ORIGIN}));
-  const httpServer = http.createServer(front);
+  const httpServer = http.createServer(SERVER_TIMEOUTS, front);
   if (serveDashboard) {
     front.use(await serveDashboard(httpServer));
   }
-  front.use(server.onRequest);
+  front.use(documentServers(demoFiles()), server.onRequest);
   // Vite has a socket of its own on this port.
   httpServer.on('upgrade', (request, stream, head) => {
     if (!request.url?.startsWith('/dashboard/') || !serveDashboard) {

@@ -1,5 +1,24 @@
+import {Op} from 'sequelize';
+
+import {addSource} from '@earshot/server/src/documentSources/manageSources';
 import type {Services} from '@earshot/server/src/services';
 
+import {
+  STAND_INS_PATH,
+  standInAddresses,
+  standInSettings,
+} from '../documentServers/documentServers';
 import type {DemoCrew} from './company';
 
-export async function seedDocumentSources(_services: Services, _crew: DemoCrew): Promise<void> {}
+export async function seedDocumentSources(services: Services, {priya}: DemoCrew): Promise<void> {
+  await addSource(services, priya, standInSettings(services.settings.publicUrl, 'webdav'));
+  await addSource(services, priya, standInSettings(services.settings.publicUrl, 'cmis'));
+}
+
+/** The database outlives the dev server, whose host or port may differ at the next start. */
+export async function pointSourcesAtStandIns({db}: Services, origin: string): Promise<void> {
+  const sources = await db.DocumentSource.findAll({
+    where: {address: {[Op.substring]: `${STAND_INS_PATH}/`}},
+  });
+  await Promise.all(sources.map(source => source.update(standInAddresses(origin, source.kind))));
+}

@@ -1,7 +1,70 @@
-import type {Sequelize} from 'sequelize';
+import {
+  DataTypes,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Model,
+  type ModelStatic,
+  type Sequelize,
+} from 'sequelize';
 
-export type DocumentSourceModels = object;
+import type {SourceKind} from '@earshot/protocol';
 
-export function defineDocumentSourceModels(_sequelize: Sequelize): DocumentSourceModels {
-  return {};
+export interface SourceRow extends Model<
+  InferAttributes<SourceRow>,
+  InferCreationAttributes<SourceRow>
+> {
+  id: string;
+  companyId: string;
+  name: string;
+  kind: SourceKind;
+  address: string;
+  authorizationUrl: string;
+  tokenUrl: string;
+  clientId: string;
+  sealedClientSecret: Buffer | null;
+  scope: string;
+  /** Goes up when an address or the client changes. A sign-in holds for one revision only. */
+  revision: number;
+}
+
+export interface CredentialRow extends Model<
+  InferAttributes<CredentialRow>,
+  InferCreationAttributes<CredentialRow>
+> {
+  employeeId: string;
+  sourceId: string;
+  sourceRevision: number;
+  sealedTokens: Buffer;
+  /** Set while one request, on any node, is spending the refresh token. */
+  refreshingUntil: Date | null;
+}
+
+export interface DocumentSourceModels {
+  DocumentSource: ModelStatic<SourceRow>;
+  SourceCredential: ModelStatic<CredentialRow>;
+}
+
+export function defineDocumentSourceModels(sequelize: Sequelize): DocumentSourceModels {
+  return {
+    DocumentSource: sequelize.define<SourceRow>('documentSource', {
+      id: {type: DataTypes.UUID, primaryKey: true},
+      companyId: DataTypes.UUID,
+      name: DataTypes.TEXT,
+      kind: DataTypes.TEXT,
+      address: DataTypes.TEXT,
+      authorizationUrl: DataTypes.TEXT,
+      tokenUrl: DataTypes.TEXT,
+      clientId: DataTypes.TEXT,
+      sealedClientSecret: DataTypes.BLOB,
+      scope: DataTypes.TEXT,
+      revision: DataTypes.INTEGER,
+    }),
+    SourceCredential: sequelize.define<CredentialRow>('sourceCredential', {
+      employeeId: {type: DataTypes.UUID, primaryKey: true},
+      sourceId: {type: DataTypes.UUID, primaryKey: true},
+      sourceRevision: DataTypes.INTEGER,
+      sealedTokens: DataTypes.BLOB,
+      refreshingUntil: DataTypes.DATE,
+    }),
+  };
 }

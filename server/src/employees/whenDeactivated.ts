@@ -2,6 +2,7 @@ import type {Transaction} from 'sequelize';
 
 import {endCallOf} from '../calls/endCall';
 import {announceChannelsOf} from '../channels/membership';
+import {forgetCredentialsOf} from '../documentSources/credentials';
 import {forgetLocationOf} from '../locations/forgetLocations';
 import {stopWaitingFor} from '../receipts/ticks';
 import type {Services} from '../services';
@@ -18,6 +19,7 @@ export async function whenDeactivated(
   await stopWaitingFor(services, {companyId, employeeId}, transaction);
   await announceChannelsOf(services, employeeId, transaction);
   await forgetLocationOf(services, employeeId, transaction);
+  await forgetCredentialsOf(services, employeeId, transaction);
 }
 
 export async function whenReactivated(
