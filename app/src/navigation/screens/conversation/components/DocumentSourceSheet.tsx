@@ -1,7 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
+
+import type {DocumentSource} from '@earshot/protocol';
 
 import {Button} from '../../../../components/buttons/Button';
 import {Sheet} from '../../../../components/sheets/Sheet';
+import {SourceChoices} from '../../documents/components/SourceChoices';
 import {Choice} from '../../media/components/Choice';
 import {useAttachActions} from '../../media/useAttachActions';
 
@@ -17,6 +21,7 @@ export function DocumentSourceSheet({
   onBack,
   onClose,
 }: DocumentSourceSheetProps): ReactNode {
+  const {navigate} = useNavigation();
   const {pickDocument} = useAttachActions(conversationId);
 
   async function pickFromPhone(): Promise<void> {
@@ -24,9 +29,15 @@ export function DocumentSourceSheet({
     await pickDocument();
   }
 
+  function browse(source: DocumentSource): void {
+    onClose();
+    navigate('SourceFolder', {conversationId, source});
+  }
+
   return (
     <Sheet title="Send a document" onClose={onClose}>
       <Choice title="From this phone" icon="phone-portrait" tone="live" onPress={pickFromPhone} />
+      <SourceChoices onOpen={browse} onSignInCancelled={onBack} />
       <Button label="Cancel" look="plain" onPress={onBack} />
     </Sheet>
   );
