@@ -8,6 +8,7 @@ import {Loaded} from './components/Loaded';
 import {MeContext} from './hooks/useMe';
 import {AuditLogPage} from './pages/auditLog/AuditLogPage';
 import {DeletionRequestsPage} from './pages/deletionRequests/DeletionRequestsPage';
+import {DocumentSourcesPage} from './pages/documentSources/DocumentSourcesPage';
 import {EmployeesPage} from './pages/employees/EmployeesPage';
 import {ImportPage} from './pages/import/ImportPage';
 import {ChannelsPage} from './pages/memberLists/ChannelsPage';
@@ -47,6 +48,7 @@ export function SiteMap(): ReactElement {
           <Route path="employees/import" element={<ImportPage />} />
           <Route path="groups" element={<GroupsPage />} />
           <Route path="channels" element={<ChannelsPage />} />
+          <Route path="document-sources" element={<DocumentSourcesPage />} />
           <Route path="deletion-requests" element={<DeletionRequestsPage />} />
           <Route path="audit-log" element={<AuditLogPage />} />
           <Route path="settings" element={<SettingsPage />} />

@@ -5,7 +5,7 @@ import {HOUR_MS} from '@earshot/protocol';
 import {DEFAULT_SMS_POLICY} from '@earshot/server/src/sms/policy';
 import {companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
 
-import {capture} from '../support/capture';
+import {DASHBOARD_LOOKS, capture} from '../support/capture';
 import {
   chooseAction,
   chooseFile,
@@ -48,11 +48,7 @@ while ((await priya.get('/admin/overview')).body.invitations.queued > 0) {
 }
 
 function shoot(page: Page, name: string) {
-  return capture(page, `dashboard/${name}`, [
-    {colorScheme: 'light', width: 1280, height: 800},
-    {colorScheme: 'dark', width: 1280, height: 800},
-    {colorScheme: 'light', width: 320, height: 800},
-  ]);
+  return capture(page, `dashboard/${name}`, DASHBOARD_LOOKS);
 }
 
 it.each([

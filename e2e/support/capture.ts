@@ -15,6 +15,12 @@ const PHONE_LOOKS: Look[] = [
   {colorScheme: 'light', width: 320, height: 568},
 ];
 
+export const DASHBOARD_LOOKS: Look[] = [
+  {colorScheme: 'light', width: 1280, height: 800},
+  {colorScheme: 'dark', width: 1280, height: 800},
+  {colorScheme: 'light', width: 320, height: 800},
+];
+
 /** Time for a sheet or a list to find its place again. */
 const SETTLE_MS = 400;
 

@@ -9,9 +9,9 @@ import {channelsQuery, deleteChannel} from '../../apis/channels';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
+import {useDeletion} from '../../hooks/useDeletion';
 import {ChannelDialog} from './ChannelDialog';
 import {MemberListTable} from './MemberListTable';
-import {useDeletion} from './useDeletion';
 
 export function ChannelsPage(): ReactElement {
   const query = useQuery(channelsQuery);

@@ -9,9 +9,9 @@ import {deleteGroup, groupsQuery, saveGroup} from '../../apis/groups';
 import {Loaded} from '../../components/Loaded';
 import {Notice} from '../../components/Notice';
 import {Page} from '../../components/Page';
+import {useDeletion} from '../../hooks/useDeletion';
 import {MemberListDialog} from './MemberListDialog';
 import {MemberListTable} from './MemberListTable';
-import {useDeletion} from './useDeletion';
 
 export function GroupsPage(): ReactElement {
   const query = useQuery(groupsQuery);

@@ -1,19 +1,11 @@
-import {
-  Avatar,
-  Group,
-  Menu,
-  Table,
-  Text,
-  ThemeIcon,
-  UnstyledButton,
-  VisuallyHidden,
-} from '@mantine/core';
+import {Avatar, Group, Menu, Table, VisuallyHidden} from '@mantine/core';
 import {type ReactElement, useMemo} from 'react';
 import type {IconType} from 'react-icons';
 
 import {Pager} from '../../components/Pager';
 import {PersonAvatar} from '../../components/PersonAvatar';
 import {RowMenu} from '../../components/RowMenu';
+import {RowTitle} from '../../components/RowTitle';
 import {usePages} from '../../hooks/usePages';
 import {countOf} from '../../text/counts';
 import {usePeople} from './usePeople';
@@ -32,7 +24,7 @@ interface Props<List> {
 /** Groups and channels are both named lists of members. */
 export function MemberListTable<List extends {id: string; name: string; memberIds: string[]}>({
   label,
-  icon: Icon,
+  icon,
   lists,
   describe,
   onEdit,
@@ -58,19 +50,12 @@ export function MemberListTable<List extends {id: string; name: string; memberId
           {pages.rows.map(list => (
             <Table.Tr key={list.id}>
               <Table.Td>
-                <Group gap={10} wrap="nowrap">
-                  <ThemeIcon variant="light" color="lilac" size={38} visibleFrom="xs">
-                    <Icon size={20} aria-hidden />
-                  </ThemeIcon>
-                  <UnstyledButton flex={1} mih="var(--control-height)" onClick={() => onEdit(list)}>
-                    <Text size="sm" fw={600}>
-                      <bdi>{list.name}</bdi>
-                    </Text>
-                    <Text size="xs" c="dimmed">
-                      {describe?.(list)}
-                    </Text>
-                  </UnstyledButton>
-                </Group>
+                <RowTitle
+                  icon={icon}
+                  name={list.name}
+                  description={describe?.(list)}
+                  onClick={() => onEdit(list)}
+                />
               </Table.Td>
               <Table.Td>
                 <Group gap={10}>

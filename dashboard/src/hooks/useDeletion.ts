@@ -1,6 +1,6 @@
-import {announceFailure} from '../../components/announce';
-import {askToConfirm} from '../../components/askToConfirm';
-import {useChange} from '../../hooks/useChange';
+import {announceFailure} from '../components/announce';
+import {askToConfirm} from '../components/askToConfirm';
+import {useChange} from './useChange';
 
 interface Named {
   id: string;
