@@ -11,22 +11,22 @@ async function anaSharing(durationMs: number | null = null) {
   const phone = await phoneOf(workplace, person);
   const seen = async (): Promise<LocationShare[]> =>
     (await workplace.admin.get('/locations')).body.locations;
-  const untilSeen = (expected: object[]) =>
+  const expectOnServer = (expected: object[]) =>
     waitFor(async () => expect(await seen()).toMatchObject(expected));
   await phone.session.location.start(durationMs);
-  await untilSeen([{employeeId: person.id}]);
+  await expectOnServer([{employeeId: person.id}]);
   const send = jest.spyOn(phone.session.socket, 'send');
   const updates = () => send.mock.calls.filter(([type]) => type === 'location.update');
-  return {workplace, person, phone, ...phone.services, untilSeen, updates};
+  return {workplace, person, phone, ...phone.services, expectOnServer, updates};
 }
 
 describe('while sharing', () => {
   it('reports after 50 m', async () => {
-    const {places, untilSeen} = await anaSharing();
+    const {places, expectOnServer} = await anaSharing();
 
     places.walkNorth(51);
 
-    await untilSeen([places.position]);
+    await expectOnServer([places.position]);
   });
 
   it('keeps quiet about a shorter move', async () => {
@@ -48,34 +48,34 @@ describe('while sharing', () => {
   });
 
   it('reports where it is now when the signal returns', async () => {
-    const {network, places, untilSeen} = await anaSharing();
+    const {network, places, expectOnServer} = await anaSharing();
     network.set({isConnected: false});
     places.walkNorth(200);
 
     network.set({isConnected: true});
 
-    await untilSeen([places.position]);
+    await expectOnServer([places.position]);
   });
 
   it('carries on after a restart', async () => {
-    const {phone, places, untilSeen} = await anaSharing();
+    const {phone, places, expectOnServer} = await anaSharing();
     await phone.restart();
 
     places.walkNorth(200);
 
-    await untilSeen([places.position]);
+    await expectOnServer([places.position]);
     expect(places.isTracking).toBe(true);
   });
 
   it('carries on when the system wakes the app with no screen', async () => {
-    const {phone, foreground, places, untilSeen} = await anaSharing();
+    const {phone, foreground, places, expectOnServer} = await anaSharing();
     await phone.kill();
     foreground.set(false);
     places.walkNorth(200);
 
     await startPhone(phone.services);
 
-    await untilSeen([places.position]);
+    await expectOnServer([places.position]);
   });
 });
 
@@ -100,51 +100,51 @@ describe('sharing stops', () => {
   });
 
   it('on the server too, if it was turned off with no signal and the app was closed', async () => {
-    const {phone, network, untilSeen} = await anaSharing();
+    const {phone, network, expectOnServer} = await anaSharing();
     network.set({isConnected: false});
     await phone.session.location.stop();
     await phone.restart();
 
     network.set({isConnected: true});
 
-    await untilSeen([]);
+    await expectOnServer([]);
   });
 
   it('on the server too, if its length was changed with no signal before it was turned off', async () => {
-    const {phone, network, untilSeen} = await anaSharing();
+    const {phone, network, expectOnServer} = await anaSharing();
     network.set({isConnected: false});
     await phone.session.location.start(HOUR_MS);
     await phone.session.location.stop();
 
     network.set({isConnected: true});
 
-    await untilSeen([]);
+    await expectOnServer([]);
   });
 
   it('when the permission is taken away', async () => {
-    const {phone, permissions, untilSeen} = await anaSharing();
+    const {phone, permissions, expectOnServer} = await anaSharing();
     permissions.refused.add('location');
 
     await phone.restart();
 
-    await untilSeen([]);
+    await expectOnServer([]);
   });
 
   it('on signing out', async () => {
-    const {phone, places, untilSeen} = await anaSharing();
+    const {phone, places, expectOnServer} = await anaSharing();
 
     await phone.runtime.account.signOut();
 
-    await untilSeen([]);
+    await expectOnServer([]);
     expect(places.isTracking).toBe(false);
   });
 
   it("when another of the employee's phones takes over", async () => {
-    const {workplace, person, places, untilSeen} = await anaSharing();
+    const {workplace, person, places, expectOnServer} = await anaSharing();
     const other = await phoneOf(workplace, await person.onAnotherPhone());
     other.services.places.walkNorth(900);
     await other.session.location.start(null);
-    await untilSeen([other.services.places.position]);
+    await expectOnServer([other.services.places.position]);
 
     places.walkNorth(200);
 

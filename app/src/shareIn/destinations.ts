@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {foldForSearch} from '../messenger/foldForSearch';
+import {foldForSearch} from '@earshot/protocol';
+
 import type {Chat} from '../messenger/types';
 import {filterByWords, searchEmployees} from '../navigation/screens/directory/search';
 import {selectChats} from '../redux/chatsSlice';

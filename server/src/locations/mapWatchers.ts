@@ -3,7 +3,8 @@ import {setTimeout} from 'node:timers/promises';
 import type {Caller} from '../auth/caller';
 import {GroupCommit} from '../db/groupCommit';
 import type {Services} from '../services';
-import {Connection, encodeEvent} from '../socket/connection';
+import type {Connection} from '../socket/connection';
+import {encodeEvent} from '../socket/connection';
 import {readLocations} from './readLocations';
 
 const SIGNAL = 'location';

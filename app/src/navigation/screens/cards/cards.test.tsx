@@ -4,7 +4,7 @@ import type {ContactPayload, MeetingPayload} from '@earshot/protocol';
 
 import {directChat, openChat} from '../../../../testing/chatScreens';
 import {PLAN} from '../../../../testing/media';
-import {Phone} from '../../../../testing/phone';
+import type {Phone} from '../../../../testing/phone';
 import {renderApp} from '../../../../testing/renderApp';
 import {fillIn, press} from '../../../../testing/screenActions';
 import type {SharedContent} from '../../../device/cards/types';

@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '@earshot/protocol';
 
 import {directChat, idOf, openChat, threePhones} from '../../../../testing/chatScreens';
-import {Phone} from '../../../../testing/phone';
+import type {Phone} from '../../../../testing/phone';
 import {renderApp} from '../../../../testing/renderApp';
 import {press} from '../../../../testing/screenActions';
 import {selectCall} from '../../../redux/callSlice';

@@ -56,7 +56,7 @@ export function MapScreen({navigation, route}: BottomTabScreenProps<TabRoutes, '
         <View
           onLayout={event => setCardHeight(event.nativeEvent.layout.height)}
           style={styles.card}>
-          <SharingCard onStarted={() => MapView && navigation.navigate('Map', {employeeId})} />
+          <SharingCard onStarted={() => MapView && navigation.replaceParams({employeeId})} />
         </View>
       </View>
       {chosen && <PinSheet pin={chosen} onClose={() => setChosenId(null)} />}
