@@ -38,9 +38,11 @@ async function main(): Promise<void> {
     await listen(metricsServer, env.METRICS_HOST, env.METRICS_PORT, 'METRICS_PORT');
   }
   httpServer.on('request', server.onRequest).on('upgrade', server.onUpgrade);
-  await listen(httpServer, env.HOST, env.PORT);
+  // Plain HTTP is for a proxy, so it stays on this machine unless the operator says otherwise.
+  const host = env.HOST ?? (env.TLS_CERT_FILE ? '0.0.0.0' : '127.0.0.1');
+  await listen(httpServer, host, env.PORT);
   drainOnSignal(httpServer, server);
-  log.info({host: env.HOST, port: env.PORT}, 'Earshot is listening');
+  log.info({host, port: env.PORT}, 'Earshot is listening');
 }
 
 await main().catch(exitWith);

@@ -12,10 +12,11 @@ import {createHttpPushRelay} from './httpPushRelay';
 import {createKannelSms} from './kannelSms';
 import {createLocalBus} from './localBus';
 import {RedisBus} from './redisBus';
-import {createS3FileStore} from './s3FileStore';
 
 async function openFileStore(env: Environment): Promise<FileStore> {
   if (env.S3_ENDPOINT) {
+    // The SDK is slow to load and large in memory, so only a server that uses it pays.
+    const {createS3FileStore} = await import('./s3FileStore');
     return createS3FileStore({
       endpoint: env.S3_ENDPOINT,
       region: env.S3_REGION,

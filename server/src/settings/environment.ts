@@ -40,7 +40,7 @@ const variables = z.object({
   ),
   SMS_COUNTRIES: countriesField,
 
-  HOST: z.string().default('0.0.0.0'),
+  HOST: z.string().optional(),
   PORT: portField.default(4000),
   TLS_CERT_FILE: fileField.optional(),
   TLS_KEY_FILE: fileField.optional(),
