@@ -22,6 +22,11 @@ export function devSettings(
       signUpsPerAddressPerDay: PLENTY,
       refusalsPerAddressPerHour: PLENTY,
     },
-    rates: {requestsPerMinute: PLENTY, messagesPerMinute: PLENTY, framesPerTenSeconds: PLENTY},
+    rates: {
+      requestsPerMinute: PLENTY,
+      messagesPerMinute: PLENTY,
+      framesPerTenSeconds: PLENTY,
+      socketsPerSession: PLENTY,
+    },
   };
 }

@@ -9,6 +9,7 @@ import {createMetrics} from './metrics';
 import type {Gateways, Services} from './services';
 import type {Settings} from './settings/settings';
 import {Hub} from './socket/hub';
+import {recheckSessions} from './socket/recheckSessions';
 import {type UpgradeListener, createSocketServer} from './socket/socketServer';
 import {Sweeper} from './sweeper';
 import {Tasks} from './tasks';
@@ -27,10 +28,10 @@ export interface EarshotServer {
 }
 
 export async function createServer(settings: Settings, gateways: Gateways): Promise<EarshotServer> {
-  const db = await openDatabase(settings.databaseUrl);
+  const hub = new Hub(gateways.bus);
+  const db = await openDatabase(settings.databaseUrl, () => hub.askOwnCompaniesToSync());
   await checkMasterKey(db, settings.masterKey);
   const tasks = new Tasks(gateways.log);
-  const hub = new Hub(gateways.bus);
   const keys = new Keyring(db, settings.masterKey);
   const services: Services = {
     ...gateways,
@@ -45,7 +46,7 @@ export async function createServer(settings: Settings, gateways: Gateways): Prom
   const features = createFeatures(services);
   const sockets = createSocketServer(services, features);
   const sweeps = features.flatMap(feature => feature.sweeps ?? []);
-  const sweeper = new Sweeper(sweeps, tasks);
+  const sweeper = new Sweeper([...sweeps, recheckSessions(services)], tasks);
 
   return {
     services,

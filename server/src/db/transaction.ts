@@ -14,15 +14,27 @@ export function afterCommit(transaction: Transaction, announce: () => void): voi
   waiting.push(announce);
 }
 
+/** A commit whose answer is lost may have happened all the same, which calls `onUnansweredCommit`. */
 export async function runTransaction<T>(
   sequelize: Sequelize,
   work: (transaction: Transaction) => Promise<T>,
+  onUnansweredCommit?: () => void,
 ): Promise<T> {
   const waiting: (() => void)[] = [];
-  const result = await sequelize.transaction(transaction => {
-    announcements.set(transaction, waiting);
-    return work(transaction);
-  });
+  let isCommitting = false;
+  const result = await sequelize
+    .transaction(async transaction => {
+      announcements.set(transaction, waiting);
+      const outcome = await work(transaction);
+      isCommitting = true;
+      return outcome;
+    })
+    .catch((error: unknown) => {
+      if (isCommitting) {
+        onUnansweredCommit?.();
+      }
+      throw error;
+    });
   waiting.forEach(announce => announce());
   return result;
 }

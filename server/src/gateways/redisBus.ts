@@ -91,9 +91,14 @@ export class RedisBus implements Bus {
   }
 
   private receive(channel: string, bytes: Buffer): void {
-    const {fromNodeId, message}: Envelope = v8.deserialize(bytes);
-    if (fromNodeId !== this.nodeId) {
-      this.topics.emit(channel.slice(CHANNEL_PREFIX.length), message);
+    try {
+      const {fromNodeId, message}: Envelope = v8.deserialize(bytes);
+      if (fromNodeId !== this.nodeId) {
+        this.topics.emit(channel.slice(CHANNEL_PREFIX.length), message);
+      }
+    } catch (error) {
+      // Every node hears the same message, so one that threw would end them all at once.
+      this.log.error({err: error}, 'A message from another node failed');
     }
   }
 

@@ -23,10 +23,13 @@ export interface Rates {
   messagesPerMinute: number;
   /** Events and audio frames on one socket, with room for the burst that follows a stall. */
   framesPerTenSeconds: number;
+  /** Sockets of one session on one node. A phone needs one, and leaves dead ones as its signal drops. */
+  socketsPerSession: number;
 }
 
 export const DEFAULT_RATES: Rates = {
   requestsPerMinute: 1200,
   messagesPerMinute: 600,
   framesPerTenSeconds: 3000,
+  socketsPerSession: 4,
 };

@@ -2,6 +2,7 @@ import type {WebSocket} from 'ws';
 
 import {CLOSE_CODES, clientEvents} from '@earshot/protocol';
 
+import type {Caller} from '../auth/caller';
 import {authenticate} from '../auth/sessions';
 import {Refusal, refusalFor} from '../refusal';
 import type {Services} from '../services';
@@ -23,11 +24,21 @@ function closeCodeFor({status}: Refusal): number {
   return status >= 500 ? CLOSE_CODES.tryAgain : CLOSE_CODES.misbehaved;
 }
 
+/** Each socket has a rate of its own, so a session may not multiply it by opening more. */
+function closeOldestSockets({hub, settings}: Services, caller: Caller): void {
+  hub
+    .connectionsOf(caller.companyId, caller.employeeId)
+    .filter(connection => connection.caller.sessionId === caller.sessionId)
+    .slice(0, -settings.rates.socketsPerSession)
+    .forEach(connection => connection.close(CLOSE_CODES.misbehaved, 'replaced'));
+}
+
 async function signIn(services: Services, socket: WebSocket, token: string): Promise<Connection> {
   const connection = new Connection(socket, await authenticate(services, token));
   if (connection.isOpen) {
     socket.once('close', () => services.hub.remove(connection));
     await services.hub.add(connection);
+    closeOldestSockets(services, connection.caller);
     // A session that ended a moment ago was announced before the hub knew of this connection.
     await authenticate(services, token);
   }

@@ -46,6 +46,18 @@ export class Hub {
     this.publish(companyId, {kind: 'toCompany', bytes: encodeEvent(event)});
   }
 
+  /** For when this node may have committed a change without announcing it. */
+  askOwnCompaniesToSync(): void {
+    for (const companyId of this.companies.keys()) {
+      this.askCompanyToSync(companyId);
+    }
+  }
+
+  askCompanyToSync(companyId: string): void {
+    this.toCompany(companyId, {type: 'sync.needed', data: {}});
+    this.toCompany(companyId, {type: 'directory.stale', data: {}});
+  }
+
   endSessions(companyId: string, sessionIds: readonly string[], reason: SessionEndReason): void {
     this.publish(companyId, {kind: 'endSessions', sessionIds, reason});
   }
@@ -68,6 +80,11 @@ export class Hub {
   /** A company's connections on this node. */
   connectionsIn(companyId: string): Connection[] {
     return [...(this.companies.get(companyId)?.connectionsByEmployee.values() ?? [])].flat();
+  }
+
+  /** Every connection on this node. */
+  allConnections(): Connection[] {
+    return [...this.companies.keys()].flatMap(companyId => this.connectionsIn(companyId));
   }
 
   async add(connection: Connection): Promise<void> {

@@ -76,6 +76,24 @@ it('cuts off a socket that floods', async () => {
   expect(await socket.closed).toMatchObject({code: 1006});
 });
 
+it('cuts off a socket that floods with few frames but large ones', async () => {
+  const socket = await admin.connect();
+
+  for (let sent = 0; sent < 100; sent += 1) {
+    socket.raw.send(Buffer.alloc(MAX_SOCKET_FRAME_BYTES));
+  }
+
+  expect(await socket.closed).toMatchObject({code: 1006});
+});
+
+it("closes a session's oldest socket when it opens one too many", async () => {
+  const oldest = await admin.connect();
+
+  await Promise.all(Array.from({length: DEFAULT_RATES.socketsPerSession}, () => admin.connect()));
+
+  expect(await oldest.closed).toEqual({code: CLOSE_CODES.misbehaved, reason: 'replaced'});
+});
+
 it('tells phones to come back when it restarts', async () => {
   const socket = await admin.connect();
 

@@ -10,6 +10,8 @@ import {Dispatcher} from './dispatcher';
 
 const MAX_EARLY_FRAMES = 8;
 const MAX_UNANSWERED_PINGS = 2;
+/** A large frame takes longer to read, so it counts against the rate as several. */
+const BYTES_PER_COUNTED_FRAME = 4096;
 
 type Phase =
   | {name: 'awaitingHello'}
@@ -45,7 +47,7 @@ export class Link {
   }
 
   private receive(bytes: Buffer, isBinary: boolean): void {
-    this.countFrame();
+    this.countFrame(bytes.length);
     if (this.socket.readyState !== this.socket.OPEN) {
       return;
     }
@@ -77,9 +79,9 @@ export class Link {
     checking.earlyFrames.forEach(frame => dispatcher.receive(...frame));
   }
 
-  private countFrame(): void {
+  private countFrame(sizeBytes = 0): void {
     this.unansweredPings = 0;
-    this.framesSincePulse += 1;
+    this.framesSincePulse += 1 + Math.floor(sizeBytes / BYTES_PER_COUNTED_FRAME);
     if (this.framesSincePulse > this.services.settings.rates.framesPerTenSeconds) {
       this.socket.terminate();
     }
