@@ -2,8 +2,6 @@ import {execFileSync} from 'node:child_process';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {LOOPBACK} from './serverProcess';
-
 export interface Certificate {
   certFile: string;
   keyFile: string;
@@ -11,12 +9,12 @@ export interface Certificate {
   pem: string;
 }
 
-/** A self-signed certificate for loopback, of the same kind for every server measured. */
+/** A self-signed certificate for loopback. */
 export function createCertificate(folder: string): Certificate {
   const certFile = join(folder, 'cert.pem');
   const keyFile = join(folder, 'key.pem');
   const kind = ['-x509', '-newkey', 'rsa:2048', '-nodes', '-days', '1'];
-  const subject = ['-subj', '/CN=bench', '-addext', `subjectAltName=IP:${LOOPBACK}`];
+  const subject = ['-subj', '/CN=loopback', '-addext', 'subjectAltName=IP:127.0.0.1'];
   execFileSync('openssl', ['req', ...kind, ...subject, '-out', certFile, '-keyout', keyFile], {
     stdio: 'pipe',
   });
