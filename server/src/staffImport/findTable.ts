@@ -1,6 +1,7 @@
 import {type StaffColumn, type StaffField, tidyLine} from '@earshot/protocol';
 
 import {fieldOfHeading, fieldsOfHeadings, looksLikePhoneNumber} from './headings';
+import {pacedMap} from './paced';
 import {HEADER_SEARCH_ROWS, type SheetRow, isFilled} from './sheet';
 
 const MAX_LABEL_CHARACTERS = 60;
@@ -15,8 +16,8 @@ function knownHeadings({cells}: SheetRow): number {
 }
 
 /** The row with the most known headings or, failing that, a row of words above the first number. */
-function findHeader(top: SheetRow[]): SheetRow | undefined {
-  const counts = top.map(knownHeadings);
+async function findHeader(top: SheetRow[]): Promise<SheetRow | undefined> {
+  const counts = await pacedMap(top, knownHeadings);
   const most = Math.max(...counts);
   if (most >= 2) {
     return top[counts.indexOf(most)];
@@ -43,8 +44,9 @@ function fieldsOfExamples(examples: string[]): (StaffField | null)[] {
 
 /** A printed report repeats its header on every page. */
 function rowsUnder(header: SheetRow, rows: SheetRow[]): SheetRow[] {
-  const headings = header.cells.join();
-  return rows.filter(row => row.number > header.number && row.cells.join() !== headings);
+  const isHeader = ({cells}: SheetRow): boolean =>
+    cells.every((cell, column) => cell === header.cells[column]);
+  return rows.filter(row => row.number > header.number && !isHeader(row));
 }
 
 function label(cell = ''): string {
@@ -52,9 +54,9 @@ function label(cell = ''): string {
 }
 
 /** Finds the people among a sheet's rows, and what each column seems to hold. */
-export function findTable(sheetRows: SheetRow[]): StaffTable {
+export async function findTable(sheetRows: SheetRow[]): Promise<StaffTable> {
   const top = sheetRows.slice(0, HEADER_SEARCH_ROWS);
-  const header = findHeader(top);
+  const header = await findHeader(top);
   const rows = header ? rowsUnder(header, sheetRows) : sheetRows;
   const width = header?.cells.length ?? Math.max(0, ...top.map(row => row.cells.length));
   const firstRows = rows.slice(0, HEADER_SEARCH_ROWS);

@@ -4,7 +4,7 @@ import {Readable} from 'node:stream';
 import {MAX_IMPORT_ROWS} from '@earshot/protocol';
 
 import {fieldOfHeading, looksLikePhoneNumber} from './headings';
-import {inSlices} from './inSlices';
+import {paced} from './paced';
 import {
   HEADER_SEARCH_ROWS,
   MAX_COLUMNS,
@@ -17,7 +17,9 @@ import {
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_CHARACTERS = 32 * 1024;
-const SLICE_BYTES = 2 * 1024;
+/** Small, since the parser builds an Error for each row of another length, even one that it takes. */
+const SLICE_BYTES = 256;
+const MAX_ROW_BYTES = 256 * 1024;
 /** Leaves room for a title, and for a row of bare separators after each person. */
 const MAX_RECORDS = 3 * MAX_IMPORT_ROWS;
 /** A spreadsheet may write a million empty rows under the last person. */
@@ -46,12 +48,26 @@ function chooseSeparator(text: string): string | undefined {
   return SEPARATORS[scores.indexOf(Math.max(...scores))];
 }
 
+function* slicesOf(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    yield bytes.subarray(start, start + SLICE_BYTES);
+  }
+}
+
+function describeFault(error: CsvError): string {
+  const row = Number(error.records) + Number(error.empty_lines) + 1;
+  return error.code === 'CSV_MAX_RECORD_SIZE'
+    ? `Row ${row} is too long to read. Check it for a stray quotation mark.`
+    : `Row ${row} has a stray quotation mark. Remove it and try again.`;
+}
+
 function recordsOf(text: string): AsyncIterable<{record: string[]; info: Info}> {
-  return Readable.from(inSlices(Buffer.from(text), SLICE_BYTES)).pipe(
+  return Readable.from(paced(slicesOf(Buffer.from(text)))).pipe(
     parse({
       delimiter: chooseSeparator(text),
       record_delimiter: ['\r\n', '\n', '\r'],
       ignore_last_delimiters: MAX_COLUMNS,
+      max_record_size: MAX_ROW_BYTES,
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
@@ -74,11 +90,7 @@ export async function readCsv(bytes: Uint8Array): Promise<Sheet> {
       }
     }
   } catch (error) {
-    if (error instanceof CsvError) {
-      const row = Number(error.records) + Number(error.empty_lines) + 1;
-      throw unreadableFile(`Row ${row} has a stray quotation mark. Remove it and try again.`);
-    }
-    throw error;
+    throw error instanceof CsvError ? unreadableFile(describeFault(error)) : error;
   }
   return {name: '', rows};
 }

@@ -10,10 +10,9 @@ import {
 } from '@earshot/protocol';
 
 import type {StaffTable} from './findTable';
-import {inSlices} from './inSlices';
+import {pacedMap} from './paced';
 import {type SheetRow, isFilled} from './sheet';
 
-const SLICE_ROWS = 100;
 /** Enough of a cell to tell that it is too long. */
 const MAX_CELL_CHARACTERS = 10 * MAX_NAME_CHARACTERS;
 /** The apostrophe that an export puts before a cell that would otherwise run as a formula. */
@@ -98,10 +97,7 @@ function markDuplicates(rows: StaffRow[]): void {
 }
 
 export async function readRows(table: StaffTable, country: string): Promise<StaffRow[]> {
-  const rows: StaffRow[] = [];
-  for await (const slice of inSlices(table.rows, SLICE_ROWS)) {
-    rows.push(...slice.map(row => readRow(row, table.columns, country)));
-  }
+  const rows = await pacedMap(table.rows, row => readRow(row, table.columns, country));
   markDuplicates(rows);
   return rows;
 }

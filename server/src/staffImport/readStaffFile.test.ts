@@ -75,6 +75,7 @@ describe('a CSV file', () => {
     ['has only a header', HEADER, 'no people under it'],
     ['is not UTF-8', Buffer.from(`${HEADER}\n${ROW}`, 'latin1'), 'Save it as “CSV UTF-8”'],
     ['leaves a quotation open', `${HEADER}\n${ROW}\n\n"Al,07400 765431`, 'Row 4 has a stray'],
+    ['has an endless row', `${HEADER}\n${'x'.repeat(300_000)}`, 'Row 2 is too long'],
     ['has too many rows', `${HEADER}\n${'A,1,,\n'.repeat(MAX_IMPORT_ROWS + 1)}`, '10,000 rows'],
   ])('is refused when it %s', async (_, file, message) => {
     await expect(read(file)).rejects.toThrow(message);
@@ -170,6 +171,7 @@ describe('a workbook', () => {
       workbookOf({Days: '<row><c r="XFD1048576"><v>1</v></c></row>'}),
       'holds too much',
     ],
+    ['has no cells', workbookOf({Days: []}), 'This file is empty'],
     ['was cut short', workbookOf({Days: days}).subarray(0, 200), 'not a readable .xlsx'],
     ['is damaged inside', workbookOf({Days: '<row><c r="?"/></row>'}), 'not a readable .xlsx'],
   ])('is refused when it %s', async (_, file, message) => {

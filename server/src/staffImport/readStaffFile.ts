@@ -6,6 +6,7 @@ import {
 } from '@earshot/protocol';
 
 import {findTable} from './findTable';
+import {paced} from './paced';
 import {readCsv} from './readCsv';
 import {readRows} from './readRows';
 import {readWorkbook} from './readWorkbook';
@@ -25,14 +26,20 @@ async function readSheets(bytes: Buffer, fileName = ''): Promise<Sheet[]> {
   return sheets.filter(sheet => sheet.rows.length > 0);
 }
 
-function listsNumbers(sheet: Sheet): boolean {
-  return findTable(sheet.rows).columns.some(column => column.field === 'phone');
+async function likeliestSheet(sheets: Sheet[]): Promise<Sheet | undefined> {
+  for await (const sheet of paced(sheets)) {
+    const {columns} = await findTable(sheet.rows);
+    if (columns.some(column => column.field === 'phone')) {
+      return sheet;
+    }
+  }
+  return sheets[0];
 }
 
-function chooseSheet(sheets: Sheet[], name?: string): Sheet {
+async function chooseSheet(sheets: Sheet[], name?: string): Promise<Sheet> {
   const sheet = name
     ? sheets.find(candidate => candidate.name === name)
-    : (sheets.find(listsNumbers) ?? sheets[0]);
+    : await likeliestSheet(sheets);
   if (!sheet) {
     throw unreadableFile(name ? `This file has no sheet named “${name}”.` : 'This file is empty.');
   }
@@ -45,8 +52,8 @@ export async function readStaffFile(
   choices: StaffFileQuery & {country: string},
 ): Promise<StaffFile> {
   const sheets = await readSheets(bytes, choices.fileName);
-  const sheet = chooseSheet(sheets, choices.sheet);
-  const table = findTable(sheet.rows);
+  const sheet = await chooseSheet(sheets, choices.sheet);
+  const table = await findTable(sheet.rows);
   if (table.rows.length === 0) {
     throw unreadableFile('This file has a header but no people under it.');
   }

@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 
 import {MAX_IMPORT_BYTES, SECOND_MS} from '@earshot/protocol';
 
+import {paced} from './paced';
 import {MAX_COLUMNS, type Sheet, saysSomething, unreadableFile} from './sheet';
 
 const CONVERTER = fileURLToPath(new URL('./workbookToJson.js', import.meta.url));
@@ -17,7 +18,7 @@ const DAMAGED = 'This is not a readable .xlsx workbook. Save it again as .xlsx, 
 const TOO_MUCH = 'This workbook holds too much to read. Copy the staff list into a new one.';
 
 type Cell = string | number | boolean | null;
-type ConvertedSheet = {sheet: string; data: Cell[][]};
+type ConvertedRow = {sheet: string; number: number; cells: Cell[]};
 
 const twoAtATime = pLimit(2);
 
@@ -63,12 +64,17 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   if (unpackedBytes(bytes) > MAX_UNPACKED_BYTES) {
     throw unreadableFile(TOO_MUCH);
   }
-  const sheets: ConvertedSheet[] = JSON.parse(await twoAtATime(() => convertToJson(bytes)));
-  return sheets.map(({sheet, data}) => ({
-    name: sheet,
-    rows: data.flatMap((row, index) => {
-      const cells = row.slice(0, MAX_COLUMNS).map(cellText);
-      return saysSomething(cells) ? [{number: index + 1, cells}] : [];
-    }),
-  }));
+  const lines = await twoAtATime(() => convertToJson(bytes));
+  const sheets: Sheet[] = [];
+  for await (const line of paced(lines.split('\n').filter(Boolean))) {
+    const row: ConvertedRow = JSON.parse(line);
+    const cells = row.cells.slice(0, MAX_COLUMNS).map(cellText);
+    if (sheets.at(-1)?.name !== row.sheet) {
+      sheets.push({name: row.sheet, rows: []});
+    }
+    if (saysSomething(cells)) {
+      sheets.at(-1)?.rows.push({number: row.number, cells});
+    }
+  }
+  return sheets;
 }

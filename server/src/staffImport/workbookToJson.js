@@ -4,4 +4,10 @@ import {buffer} from 'node:stream/consumers';
 import readExcelFile from 'read-excel-file/universal';
 
 const sheets = await readExcelFile(await buffer(process.stdin));
-process.stdout.write(JSON.stringify(sheets));
+// A line for each row, so that the server never has to parse them all in one go.
+const lines = sheets.flatMap(({sheet, data}) =>
+  data.flatMap((cells, index) =>
+    cells.some(cell => cell !== null) ? JSON.stringify({sheet, number: index + 1, cells}) : [],
+  ),
+);
+process.stdout.write(lines.join('\n'));
