@@ -70,6 +70,18 @@ it('holds nothing of a request that changed nothing', async () => {
   expect(await summariesFor(admin)).toEqual([]);
 });
 
+it('follows the times of the acts, whichever was written first', async () => {
+  const {admin} = await companyInvitingIda(server);
+  const caller = await authenticate(server.services, admin.token!);
+  const slowNode = {...server.services, clock: {now: () => server.clock.now() - 1}};
+
+  await slowNode.db.transaction(transaction =>
+    recordAudit(slowNode, caller, 'Created a channel', transaction),
+  );
+
+  expect(await summariesFor(admin)).toEqual(['Created a channel', 'Invited Ida Novak']);
+});
+
 it('goes on to older entries, page by page', async () => {
   const {services} = server;
   const {admin} = await companyInvitingIda(server);

@@ -18,8 +18,10 @@ export async function readAudit(
      FROM audit_entries a
      JOIN employees actor ON actor.id = a.actor_id
      LEFT JOIN employees e ON e.id = a.employee_id
-     WHERE a.company_id = $1 AND ($2::bigint IS NULL OR a.id < $2)
-     ORDER BY a.id DESC LIMIT $3`,
+     WHERE a.company_id = $1
+       AND ($2::bigint IS NULL OR (a.created_at, a.id) <
+             (SELECT created_at, id FROM audit_entries WHERE id = $2 AND company_id = $1))
+     ORDER BY a.created_at DESC, a.id DESC LIMIT $3`,
     {bind: [caller.companyId, before ?? null, AUDIT_PAGE_SIZE + 1], type: QueryTypes.SELECT},
   );
   return {

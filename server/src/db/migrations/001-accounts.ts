@@ -91,5 +91,5 @@ CREATE TABLE audit_entries (
   employee_id uuid REFERENCES employees,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON audit_entries (company_id, id);
+CREATE INDEX ON audit_entries (company_id, created_at, id);
 `;
