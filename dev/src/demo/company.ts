@@ -4,13 +4,15 @@ import type {Caller} from '@earshot/server/src/auth/caller';
 import type {Services} from '@earshot/server/src/services';
 
 import {DEMO_COMPANY_CODE, demoPhoneNumber} from './logins';
-import {DEMO_STAFF, type DemoPerson} from './staff';
+import {at} from './post';
+import {DEMO_STAFF, type DemoPerson, FOUNDED_DAYS_AGO} from './staff';
 
 /** Each demo employee as a caller, so that seeds can act through the server's own functions. */
 export type DemoCrew = Record<DemoPerson, Caller>;
 
 /** Answers null if the company is there already, also when another process is just adding it. */
-export async function addDemoCompany({db, keys, clock}: Services): Promise<DemoCrew | null> {
+export async function addDemoCompany(services: Services): Promise<DemoCrew | null> {
+  const {db, keys} = services;
   const companyId = randomUUID();
   const [, isNew] = await db.Company.findCreateFind({
     where: {code: DEMO_COMPANY_CODE},
@@ -20,7 +22,7 @@ export async function addDemoCompany({db, keys, clock}: Services): Promise<DemoC
       name: 'Harbor Logistics',
       country: 'US',
       wrappedKey: keys.newWrappedKey(companyId),
-      createdAt: new Date(clock.now()),
+      createdAt: new Date(at(services, '10:00', FOUNDED_DAYS_AGO).clock.now()),
     },
   });
   if (!isNew) {

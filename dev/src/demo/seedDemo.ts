@@ -9,6 +9,7 @@ import {seedDocumentSources} from './documentSources';
 import {seedLocations} from './locations';
 import {seedMedia} from './media';
 import {settleChats} from './settleChats';
+import {seedStaffHistory} from './staffHistory';
 
 const SEEDS = [
   seedChats,
@@ -18,6 +19,7 @@ const SEEDS = [
   seedChannels,
   seedLocations,
   seedDocumentSources,
+  seedStaffHistory,
   settleChats,
 ];
 

@@ -1,3 +1,5 @@
+export const FOUNDED_DAYS_AGO = 30;
+
 /** The demo company's people. Their order gives each a number, and the first is the administrator. */
 export const DEMO_STAFF = {
   priya: {fullName: 'Priya Nair', jobTitle: 'Shift supervisor', team: 'Quay 4'},
