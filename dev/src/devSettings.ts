@@ -3,8 +3,10 @@ import {createHash} from 'node:crypto';
 import type {Settings} from '@earshot/server/src/settings/settings';
 
 const PLENTY = 1_000_000_000;
+/** The dashboard shows this one. It is enough to invite and sign in 40,000 people. */
+const TEXTS_PER_COMPANY_PER_DAY = 100_000;
 
-/** The dev server sends no SMS and is used under load, so nothing is rationed. */
+/** The dev server sends no SMS and is used under load, so its limits are high. */
 export function devSettings(
   places: Pick<Settings, 'databaseUrl' | 'publicUrl' | 'dashboardDir'>,
 ): Settings {
@@ -16,8 +18,8 @@ export function devSettings(
     smsPolicy: {
       allowedCountries: null,
       perNumberPerDay: PLENTY,
-      perFreeCompanyPerDay: PLENTY,
-      perPaidCompanyPerDay: PLENTY,
+      perFreeCompanyPerDay: TEXTS_PER_COMPANY_PER_DAY,
+      perPaidCompanyPerDay: TEXTS_PER_COMPANY_PER_DAY,
       perServerPerDay: PLENTY,
       signUpsPerAddressPerDay: PLENTY,
       refusalsPerAddressPerHour: PLENTY,
