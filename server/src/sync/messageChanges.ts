@@ -31,7 +31,10 @@ function firstPageOf(changes: Change[]): ChangePage {
   return {messageIds};
 }
 
-/** The messages that were sent or deleted between two places, or whose tick moved. Oldest first. */
+/**
+ * The messages that were sent or deleted between two places, or whose tick moved. Oldest first.
+ * Each part reads one index, and leaves it to `findMessages` to drop what the employee may not see.
+ */
 export async function listChangedMessages(
   {db}: Services,
   range: {employeeId: string; afterSeq: number; untilSeq: number},
@@ -46,14 +49,13 @@ export async function listChangedMessages(
           ORDER BY seq LIMIT $limit)
          UNION ALL
          (SELECT id, deleted_seq, 0 FROM messages
-          WHERE conversation_id = member.conversation_id
-            AND deleted_seq > $afterSeq AND seq > member.joined_seq
+          WHERE conversation_id = member.conversation_id AND deleted_seq > $afterSeq
           ORDER BY deleted_seq LIMIT $limit)
        ) change
        WHERE member.employee_id = $employeeId AND NOT member.has_left
        UNION ALL
-       (SELECT id, tick_seq, octet_length(content) FROM visible_messages
-        WHERE viewer_id = $employeeId AND sender_id = $employeeId AND tick_seq > $afterSeq
+       (SELECT id, tick_seq, octet_length(content) FROM messages
+        WHERE sender_id = $employeeId AND tick_seq > $afterSeq
         ORDER BY tick_seq LIMIT $limit)
      ) change
      WHERE place <= $untilSeq ORDER BY place LIMIT $limit`,

@@ -65,6 +65,18 @@ describe('a sync from a cursor', () => {
     expect((await cleo.sync(cursor)).messages).toEqual([]);
   });
 
+  it('tells a newcomer nothing of an earlier message that is deleted', async () => {
+    const {chat, ana, outsider} = await chatOf(server, 3);
+    const message = await ana.say('Before');
+    await ana.add(outsider.id);
+    const newcomer = await Chatter.connect(outsider, chat.id);
+    const {cursor} = await newcomer.sync();
+
+    await ana.remove(message);
+
+    expect((await newcomer.sync(cursor)).messages).toEqual([]);
+  });
+
   it('cuts a page short when its messages are large', async () => {
     const {ana, ben} = await chatOf(server, 2);
     const {cursor} = await ben.sync();
