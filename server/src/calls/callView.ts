@@ -20,6 +20,9 @@ function viewWith(update: CallUpdate): CallView {
 
 export function viewOf(call: CallSnapshot, phone: Caller): CallView {
   const {id: callId, callerId, state, streamId, connectedAt} = call;
+  if (call.endReason === 'busy') {
+    return viewWith({callId, state: 'busy'});
+  }
   const ownSeat = call.seats.find(seat => seat.employeeId === phone.employeeId);
   const peerSeat = call.seats.find(seat => seat !== ownSeat);
 

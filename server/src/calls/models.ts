@@ -19,7 +19,8 @@ export interface CallRecordRow extends Model<
   callerId: string;
   calleeId: string;
   state: CallState;
-  endReason: CallEndReason | null;
+  /** `busy` marks a call that never rang. */
+  endReason: CallEndReason | 'busy' | null;
   streamId: number | null;
   startedAt: Date;
   connectedAt: Date | null;

@@ -2,7 +2,9 @@ import {Op, UniqueConstraintError} from 'sequelize';
 
 import {type ClientEventData, MINUTE_MS, RING_TIMEOUT_MS} from '@earshot/protocol';
 
+import type {Caller} from '../auth/caller';
 import {findColleagues} from '../employees/findColleagues';
+import {pushToEmployees} from '../push/sendPushes';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
@@ -67,6 +69,7 @@ async function startRinging(
     const seats = await db.CallSeat.bulkCreate(wantedSeats, {transaction});
     await saveCall(services, {record, seats, transaction});
   });
+  pushToEmployees(services, [calleeId], {kind: 'call', id: callId});
 }
 
 /** The invite is a repeat, or the callee is ringing the caller, or one of them is on another call. */
@@ -87,7 +90,20 @@ async function settleClash(
     return ringingSeat || seatOfPhone(call, connection) ? 'on_this_phone' : 'on_another_phone';
   });
   if (standing !== 'connected') {
+    await recordBusy(services, connection.caller, {callId, calleeId});
     const reason = standing === 'on_another_phone' ? standing : undefined;
     connection.send({type: 'call.state', data: {callId, state: 'busy', reason}});
   }
+}
+
+async function recordBusy(
+  {db, clock}: Services,
+  {companyId, employeeId: callerId}: Caller,
+  {callId, calleeId}: Invite,
+): Promise<void> {
+  const startedAt = new Date(clock.now());
+  await db.CallRecord.create(
+    {id: callId, companyId, callerId, calleeId, state: 'ended', endReason: 'busy', startedAt},
+    {ignoreDuplicates: true, returning: false},
+  );
 }

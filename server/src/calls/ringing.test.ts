@@ -75,6 +75,29 @@ describe('busy', () => {
     expect(await ben.socket.all('call.incoming')).toEqual([]);
   });
 
+  it('records the attempt', async () => {
+    const [ana, ben, cleo] = await colleaguesOn(server, 3);
+    await ana.talkTo(ben);
+
+    const callId = cleo.dial(ben.person);
+
+    await cleo.reaches('busy');
+    expect(await recordOf(callId)).toMatchObject({state: 'ended', endReason: 'busy', durationS: 0});
+  });
+
+  it('does not ring later for a busy invite that is sent again', async () => {
+    const [ana, ben, cleo] = await colleaguesOn(server, 3);
+    const firstCall = await ana.talkTo(ben);
+    const callId = cleo.dial(ben.person);
+    await cleo.reaches('busy');
+    ana.socket.send('call.end', firstCall);
+    await ben.reaches('ended');
+
+    cleo.socket.send('call.invite', {callId, calleeId: ben.person.id});
+
+    expect(await cleo.lastState()).toEqual({callId, state: 'busy'});
+  });
+
   it('lets nobody place a second call from another phone', async () => {
     const [ana, ben, cleo] = await colleaguesOn(server, 3);
     await ana.talkTo(ben);
