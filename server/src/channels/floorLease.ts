@@ -31,6 +31,10 @@ export const FLOOR_JSON = `CASE WHEN f.speaker_id IS NULL
 // Never behind the clock, so it goes on rising if the database falls back to an older copy.
 const NEXT_VERSION = `version = greatest(f.version + 1, extract(epoch FROM $now::timestamptz) * 1000)`;
 
+// A press should not wait for the disk. If a database crash loses a change, the next grant still has
+// the higher version and displaces the speaker, and a floor that was not freed runs out.
+const COMMIT_WITHOUT_FLUSH = `set_config('synchronous_commit', 'off', true) = 'off'`;
+
 // A change brings back whom to tell, so that a press costs one round trip to the database.
 const CHANGE_COLUMNS = `${FLOOR_JSON} AS floor, f.version::float8,
   c.company_id AS "companyId", c.name, c.kind,
@@ -39,7 +43,7 @@ const CHANGE_COLUMNS = `${FLOOR_JSON} AS floor, f.version::float8,
 const FREE_FLOORS = `UPDATE floors f
   SET ${NEXT_VERSION}, speaker_id = NULL, stream_id = NULL, transmission_id = NULL,
     is_emergency = NULL, expires_at = $now
-  FROM channels c WHERE c.id = f.channel_id`;
+  FROM channels c WHERE c.id = f.channel_id AND ${COMMIT_WITHOUT_FLUSH}`;
 
 /** Answers null unless the caller is a member. */
 export async function findFloor(
@@ -73,7 +77,7 @@ export async function takeFloor(
      SET ${NEXT_VERSION}, speaker_id = $speakerId, stream_id = $streamId,
        transmission_id = $transmissionId, is_emergency = $isEmergency, expires_at = $expiresAt
      FROM channels c
-     WHERE c.id = f.channel_id AND f.channel_id = $channelId
+     WHERE c.id = f.channel_id AND f.channel_id = $channelId AND ${COMMIT_WITHOUT_FLUSH}
        AND (f.speaker_id IS NULL OR f.expires_at <= $now OR ($isEmergency AND NOT f.is_emergency))
        AND EXISTS (
          SELECT FROM current_channel_members
