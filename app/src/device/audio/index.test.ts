@@ -1,3 +1,4 @@
+import {AppState, DeviceEventEmitter} from 'react-native';
 import {AudioManager} from 'react-native-audio-api';
 import InCallManager from 'react-native-incall-manager';
 
@@ -42,6 +43,7 @@ const listener = {onSamples: jest.fn(), onError: jest.fn()};
 const settle = () => new Promise(resolve => setImmediate(resolve));
 
 beforeEach(() => {
+  DeviceEventEmitter.removeAllListeners('onAudioFocusChange');
   mockCalls = [];
   mockStartRecorder.mockImplementation(async () => {
     mockCalls.push('start recorder');
@@ -107,6 +109,19 @@ it('ends an interruption that the system never ended once the session is ours ag
   expect(events).toEqual(['interrupted', 'interruptionEnded']);
 });
 
+it('takes the audio back from another app when Talk is pressed', async () => {
+  const {session} = createAudioDevice();
+  const events: string[] = [];
+  session.subscribe(event => events.push(event));
+  session.claim('talk');
+  mockSystemListeners.get('interruption')?.({type: 'began'});
+
+  session.claim('talk');
+  await settle();
+
+  expect(events).toEqual(['interrupted', 'interruptionEnded']);
+});
+
 it('reports a refused session as an interruption', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   jest.mocked(AudioManager.setAudioSessionActivity).mockRejectedValueOnce(new Error('Refused'));
@@ -118,4 +133,49 @@ it('reports a refused session as an interruption', async () => {
   await settle();
 
   expect(events).toEqual(['interrupted']);
+});
+
+describe('a call that has lost the audio', () => {
+  async function callAfter(eventText: string) {
+    const {session} = createAudioDevice();
+    const [, onAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+    const events: string[] = [];
+    session.subscribe(event => events.push(event));
+    session.claim('call');
+    session.setLoudspeaker(true);
+    DeviceEventEmitter.emit('onAudioFocusChange', {eventText});
+    await settle();
+    mockCalls = [];
+    jest.mocked(InCallManager.setForceSpeakerphoneOn).mockClear();
+
+    async function openApp() {
+      onAppState('active');
+      await settle();
+    }
+    return {events, openApp};
+  }
+
+  it('stays held when the app is opened during a cellular call', async () => {
+    const {events, openApp} = await callAfter('AUDIOFOCUS_LOSS_TRANSIENT');
+
+    await openApp();
+
+    expect(events).toEqual(['interrupted']);
+  });
+
+  it('takes the focus back from a music player when the app is opened', async () => {
+    const {openApp} = await callAfter('AUDIOFOCUS_LOSS');
+
+    await openApp();
+
+    expect(mockCalls).toEqual(['start call', 'set options']);
+  });
+
+  it('returns to the loudspeaker', async () => {
+    const {openApp} = await callAfter('AUDIOFOCUS_LOSS');
+
+    await openApp();
+
+    expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(true);
+  });
 });

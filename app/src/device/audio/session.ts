@@ -22,6 +22,7 @@ export function createSession(context: AudioContext): NativeSession {
   const changes = new Mutex();
   let use: SessionUse | null = null;
   let isInterrupted = false;
+  let isOnLoudspeaker = false;
 
   function change(step: () => Promise<void> | void): void {
     changes.runExclusive(step).catch(error => console.error('The audio session failed', error));
@@ -50,23 +51,47 @@ export function createSession(context: AudioContext): NativeSession {
   async function switchTo(next: SessionUse | null): Promise<void> {
     const previous = use;
     use = next;
+    isOnLoudspeaker = false;
     await context.suspend();
     await handOver(previous, next).finally(resume);
   }
 
+  function routeCall(): void {
+    if (use === 'call') {
+      callRouting.setForceSpeakerphoneOn(isOnLoudspeaker ? true : null);
+    }
+  }
+
+  /** An interruption costs the audio focus on Android, and a call's loudspeaker on iOS. */
+  async function takeAudioBack(): Promise<void> {
+    if (isInterrupted) {
+      takeFocus(use);
+      await resume();
+      routeCall();
+    }
+  }
+
   watchSystem({
     onAudioLost: () => change(interrupt),
-    onAudioAvailable: () => change(() => (isInterrupted ? resume() : undefined)),
+    onAudioAvailable: () => change(takeAudioBack),
     onHeadsetUnplugged: () => events.emit('event', 'headsetUnplugged'),
   });
 
+  const addClaim = createSessionClaims(next => change(() => switchTo(next)));
+
   return {
-    claim: createSessionClaims(next => change(() => switchTo(next))),
+    claim(wanted) {
+      const release = addClaim(wanted);
+      // Another app can take the audio for good while a channel is on screen. Talk wins it back.
+      if (wanted === 'talk') {
+        change(takeAudioBack);
+      }
+      return release;
+    },
     setLoudspeaker(on) {
       change(() => {
-        if (use === 'call') {
-          callRouting.setForceSpeakerphoneOn(on ? true : null);
-        }
+        isOnLoudspeaker = on;
+        routeCall();
       });
     },
     subscribe(listener) {
@@ -77,16 +102,20 @@ export function createSession(context: AudioContext): NativeSession {
   };
 }
 
+/** Safe to repeat: InCallManager, once started, only asks for the focus again. */
+function takeFocus(use: SessionUse | null): void {
+  const {androidFocus = false, inCallManager} = use ? SESSION_SETUPS[use] : {};
+  // On Android, observing interruptions is what asks for the audio focus.
+  AudioManager.observeAudioInterruptions(Platform.OS === 'android' ? androidFocus : true);
+  inCallManager?.start();
+}
+
 async function handOver(previous: SessionUse | null, next: SessionUse | null): Promise<void> {
   const leaving = previous ? SESSION_SETUPS[previous] : {};
-  const entering = next ? SESSION_SETUPS[next] : {};
 
-  // On Android, observing interruptions is what asks for the audio focus.
-  AudioManager.observeAudioInterruptions(
-    Platform.OS === 'android' ? (entering.androidFocus ?? false) : true,
-  );
+  // In this order, or Android could report our own request as an interruption of the call.
   leaving.inCallManager?.stop();
-  entering.inCallManager?.start();
+  takeFocus(next);
   // On iOS those calls rewrite the session from a queue of their own. An answer shows that they have.
   await InCallManager.getIsWiredHeadsetPluggedIn();
 

@@ -8,12 +8,15 @@ interface SystemListener {
 }
 
 export function watchSystem(listener: SystemListener): void {
+  // Android lends a call's focus to a cellular call, and does say when it is back.
+  let isFocusOnLoan = false;
+
   AudioManager.addSystemEventListener('interruption', ({type}) =>
     type === 'began' ? listener.onAudioLost() : listener.onAudioAvailable(),
   );
-  // Neither system promises to say that an interruption is over.
+  // Otherwise, neither system promises to say that an interruption is over.
   AppState.addEventListener('change', state => {
-    if (state === 'active') {
+    if (state === 'active' && !isFocusOnLoan) {
       listener.onAudioAvailable();
     }
   });
@@ -28,9 +31,10 @@ export function watchSystem(listener: SystemListener): void {
   // Android only, from InCallManager during a call.
   DeviceEventEmitter.addListener('NoisyAudio', listener.onHeadsetUnplugged);
   DeviceEventEmitter.addListener('onAudioFocusChange', ({eventText}: {eventText: string}) => {
+    isFocusOnLoan = eventText === 'AUDIOFOCUS_LOSS_TRANSIENT';
     if (eventText === 'AUDIOFOCUS_GAIN') {
       listener.onAudioAvailable();
-    } else if (eventText === 'AUDIOFOCUS_LOSS' || eventText === 'AUDIOFOCUS_LOSS_TRANSIENT') {
+    } else if (eventText === 'AUDIOFOCUS_LOSS' || isFocusOnLoan) {
       listener.onAudioLost();
     }
   });
