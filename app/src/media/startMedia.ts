@@ -1,6 +1,8 @@
 import type {MediaPayload} from '@earshot/protocol';
 
 import {filesChanged} from '../redux/mediaSlice';
+import {selectPlaying} from '../redux/talkSlice';
+import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 import {AudioTurns} from './audioTurns';
 import {Downloads} from './downloads';
@@ -26,6 +28,8 @@ export async function startMedia(core: SessionCore): Promise<Media> {
   const player = new Player(core, audio);
   core.onClose(() => transfers.cancel());
   core.onClose(() => player.stop());
+  // A transmission counts as heard once it has played, so no track may drown it out.
+  core.onClose(watch(core.store, selectPlaying, transmission => transmission && player.pause()));
 
   return {
     audio,

@@ -12,7 +12,7 @@ const MEASURE_EVERY_MS = 100;
 export interface VoiceNoteProgress {
   elapsedMs: number;
   levels: number[];
-  /** The time limit, a call or leaving the app has ended it. What was said until then is kept. */
+  /** The time limit, a call or leaving the chat has ended it. What was said until then is kept. */
   isCutOff: boolean;
 }
 
@@ -49,6 +49,12 @@ export class VoiceNote {
     return this.draft;
   }
 
+  /** Closes the microphone, and leaves the note to be sent or discarded. */
+  cutOff(): void {
+    this.session.inBackground(this.stop());
+    this.onProgress({elapsedMs: this.elapsedMs, levels: this.levels, isCutOff: true});
+  }
+
   async discard(): Promise<void> {
     // A recording that failed has left nothing to remove.
     const draft = await this.stop().catch(() => null);
@@ -69,11 +75,6 @@ export class VoiceNote {
         this.measure(recording, startedAtMs),
       );
     }
-  }
-
-  private cutOff(): void {
-    this.session.inBackground(this.stop());
-    this.onProgress({elapsedMs: this.elapsedMs, levels: this.levels, isCutOff: true});
   }
 
   private async finish(): Promise<Draft> {

@@ -13,6 +13,7 @@ import {
   sounds,
   transmitNumbered,
 } from '../../testing/walkieTalkie';
+import {VoiceNote} from '../media/voiceNote';
 import {selectChannel} from '../redux/channelsSlice';
 import {selectIsOffline, selectIsOnline} from '../redux/connectionSlice';
 import {selectListeningIds} from '../redux/listeningSlice';
@@ -164,6 +165,42 @@ describe('on several channels', () => {
 
     await settle();
     expect(listen(ana)).toEqual([]);
+  });
+});
+
+describe('beside a voice note', () => {
+  async function saidDuringARecording() {
+    const {ana, ben, settle} = await anaOnChannel();
+    const note = new VoiceNote(ana.session, jest.fn());
+    await transmitNumbered(ben, FIRST);
+    await settle();
+    return {ana, note};
+  }
+
+  it('nothing plays into the recording', async () => {
+    const {ana} = await saidDuringARecording();
+
+    expect(listen(ana)).toEqual([]);
+  });
+
+  it('what was said meanwhile plays once the recording stops', async () => {
+    const {ana, note} = await saidDuringARecording();
+
+    await note.stop();
+
+    expect(listen(ana)).toEqual(FIRST);
+  });
+
+  it('a transmission pauses one that is playing', async () => {
+    const {ana, ben, settle} = await anaOnChannel();
+    const {files, sounds} = ana.services.media;
+    const uri = files.add({text: 'speech'});
+    await ana.session.media.player.play({messageId: 'note', uri, durationMs: 9000});
+
+    await transmitNumbered(ben, FIRST);
+
+    await settle();
+    expect(sounds.opened[0].state).toBe('paused');
   });
 });
 

@@ -194,6 +194,15 @@ describe('a voice note', () => {
     expect(filesOn(ana)).toEqual([]);
   });
 
+  it('stops recording when the walkie-talkie is opened over the chat', async () => {
+    const {ana} = await recording(2000, 'accessibilityAction');
+
+    await press('Walkie-talkie');
+
+    await screen.findByRole('button', {name: 'Talk'});
+    await waitFor(() => expect(ana.services.media.sounds.isRecording).toBe(false));
+  });
+
   it('is not sent if it is under a second', async () => {
     const {ana, button} = await recording(600);
 

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
@@ -24,10 +25,13 @@ interface VoiceNoteControls {
 
 export function useVoiceNote(conversationId: string): VoiceNoteControls {
   const session = useSession();
+  const navigation = useNavigation();
   const attempt = useAttempt();
   const current = useRef<VoiceNote | null>(null);
   const [progress, setProgress] = useState<VoiceNoteProgress | null>(null);
   useEffect(() => () => void current.current?.discard(), []);
+  // Under another screen the microphone would be open unseen, and would keep every channel quiet.
+  useEffect(() => navigation.addListener('blur', () => current.current?.cutOff()), [navigation]);
 
   function takeNote(): VoiceNote | null {
     const note = current.current;
@@ -37,7 +41,7 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
   }
 
   async function start(): Promise<void> {
-    if (!(await ensurePermission(session, 'microphone'))) {
+    if (!(await ensurePermission(session, 'microphone')) || !navigation.isFocused()) {
       return;
     }
     current.current ??= new VoiceNote(session, next => current.current && setProgress(next));
