@@ -1,11 +1,11 @@
 import type {Page} from 'playwright-core';
 import {expect, it} from 'vitest';
 
-import {companyOf} from '@earshot/server/testing/company';
+import {type Person, companyOf} from '@earshot/server/testing/company';
 
 import {callFromDirectory, pressButton} from './support/calls';
 import {openPhoneOf} from './support/phone';
-import {type Recording, microphoneFlags} from './support/speech';
+import {type Recording, speakInto} from './support/speech';
 import {shareHeard} from './support/speechMatch';
 import {takeHeard, tapSpeaker} from './support/speechTap';
 import {browserForThisFile, siteForThisFile} from './support/stage';
@@ -15,14 +15,19 @@ const LISTEN_MS = 3000;
 const UNTIL_THE_MACHINE_KEEPS_UP = {timeout: 40_000};
 
 const server = await siteForThisFile();
-const anasBrowser = await browserForThisFile(microphoneFlags('delivery'));
-const bensBrowser = await browserForThisFile(microphoneFlags('boiler'));
+const browser = await browserForThisFile();
+
+function phoneSaying(person: Person, recording: Recording) {
+  return openPhoneOf(browser, person, {
+    prepare: page => Promise.all([tapSpeaker(page), speakInto(page, recording)]),
+  });
+}
 
 async function anaTalkingToBen() {
   const {people} = await companyOf(server, 2);
   const [ana, ben] = await Promise.all([
-    openPhoneOf(anasBrowser, people[0], {prepare: tapSpeaker}),
-    openPhoneOf(bensBrowser, people[1], {prepare: tapSpeaker}),
+    phoneSaying(people[0], 'delivery'),
+    phoneSaying(people[1], 'boiler'),
   ]);
   await callFromDirectory(ana, 'Ben Okoro');
   await pressButton(ben, 'Accept');

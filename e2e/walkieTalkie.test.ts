@@ -6,8 +6,8 @@ import {Radio, addChannelOf} from '@earshot/server/src/channels/testing/channel'
 import {type Person, companyOf} from '@earshot/server/testing/company';
 
 import {openPhoneOf} from './support/phone';
-import {microphoneFlags, readRecording} from './support/speech';
-import {partsHeard} from './support/speechMatch';
+import {readRecording, speakInto} from './support/speech';
+import {shareHeard} from './support/speechMatch';
 import {takeHeard, tapSpeaker} from './support/speechTap';
 import {browserForThisFile, siteForThisFile} from './support/stage';
 import {holdButton, openChannel} from './support/walkieTalkie';
@@ -15,13 +15,14 @@ import {holdButton, openChannel} from './support/walkieTalkie';
 /** Long enough that the first words are over before the floor is granted. */
 const GRANT_DELAY_MS = 900;
 const SENTENCE_FRAMES = readRecording('delivery').length / FRAME_SAMPLES;
-const WHOLE = {firstSyllable: true, lastWord: true, isClear: true};
 
 const server = await siteForThisFile();
-const browser = await browserForThisFile(microphoneFlags('delivery', {loop: false}));
+const browser = await browserForThisFile();
 
 async function onTheChannel(person: Person) {
-  const page = await openPhoneOf(browser, person, {prepare: tapSpeaker});
+  const page = await openPhoneOf(browser, person, {
+    prepare: blank => Promise.all([tapSpeaker(blank), speakInto(blank, 'delivery', {loop: false})]),
+  });
   await openChannel(page, 'Quay 4');
   return page;
 }
@@ -40,14 +41,8 @@ async function saySentence(page: Page, monitor: Radio) {
   await page.mouse.up();
 }
 
-/** A busy machine leaves a gap in the sound now and then, which spoils the part that it falls in. */
-async function sentenceOn(page: Page) {
-  const parts = partsHeard('delivery', await takeHeard(page));
-  return {
-    firstSyllable: parts.slice(0, 2).includes(true),
-    lastWord: parts.slice(-2).includes(true),
-    isClear: parts.filter(Boolean).length > 0.8 * parts.length,
-  };
+async function shareOfSentenceOn(page: Page) {
+  return shareHeard('delivery', await takeHeard(page));
 }
 
 it('carries a sentence whole to two listeners, replays it for a third, and reports all three', async () => {
@@ -63,5 +58,5 @@ it('carries a sentence whole to two listeners, replays it for a third, and repor
 
   await ana.getByText('Heard live 2').waitFor();
   await ana.getByText('Heard later 1').waitFor();
-  expect(await Promise.all([ben, cleo, dev].map(sentenceOn))).toEqual([WHOLE, WHOLE, WHOLE]);
+  expect(await Promise.all([ben, cleo, dev].map(shareOfSentenceOn))).toEqual([1, 1, 1]);
 });

@@ -14,7 +14,7 @@ export function shareHeard(recording: Recording, heard: Float32Array): number {
 }
 
 /** For each spoken window of a recording, first to last, whether it is somewhere in `heard`. */
-export function partsHeard(recording: Recording, heard: Float32Array): boolean[] {
+function partsHeard(recording: Recording, heard: Float32Array): boolean[] {
   const peakCorrelation = correlatorFor(heard);
   return spokenWindows(readRecording(recording)).map(
     window => peakCorrelation(window) >= MIN_CORRELATION,

@@ -1,4 +1,4 @@
-import type {AudioDevice} from '@earshot/app/src/device/audio/types';
+import type {AudioDevice, SessionEvent} from '@earshot/app/src/device/audio/types';
 import {createSessionClaims} from '@earshot/app/src/voice/sessionClaims';
 import {startRingback} from '@earshot/app/src/voice/tones';
 import {SAMPLE_RATE_HZ} from '@earshot/protocol';
@@ -6,11 +6,17 @@ import {SAMPLE_RATE_HZ} from '@earshot/protocol';
 import {createBrowserMicrophone} from './microphone';
 import {createBrowserSpeaker} from './speaker';
 
-/** A browser has one route and no interruptions, and the ringback stands in for a ringtone. */
+/** A browser has one route, and the ringback stands in for a ringtone. */
 export function createBrowserAudio(): AudioDevice {
   const context = new AudioContext({sampleRate: SAMPLE_RATE_HZ});
   const speaker = createBrowserSpeaker(context);
   let stopRinging: (() => void) | null = null;
+
+  const listeners = new Set<(event: SessionEvent) => void>();
+  // For the browser's console: raiseAudioEvent('interrupted')
+  Object.assign(globalThis, {
+    raiseAudioEvent: (event: SessionEvent) => listeners.forEach(listener => listener(event)),
+  });
 
   // A page may make no sound until someone has used it.
   for (const gesture of ['pointerdown', 'pointerup', 'keydown']) {
@@ -26,7 +32,10 @@ export function createBrowserAudio(): AudioDevice {
         stopRinging = use === 'ringing' ? startRingback(speaker) : null;
       }),
       setLoudspeaker: () => {},
-      subscribe: () => () => {},
+      subscribe(listener) {
+        listeners.add(listener);
+        return () => void listeners.delete(listener);
+      },
     },
   };
 }

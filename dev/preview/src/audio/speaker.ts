@@ -1,41 +1,57 @@
 import type {Speaker} from '@earshot/app/src/device/audio/types';
-import {durationMs, samplesIn} from '@earshot/app/src/voice/samples';
-import {SAMPLE_RATE_HZ} from '@earshot/protocol';
+import {durationMs} from '@earshot/app/src/voice/samples';
+import {SECOND_MS} from '@earshot/protocol';
 
-// The audio thread runs ahead of `currentTime`. A chunk due sooner would overlap the next.
-const START_LEAD_MS = 16;
+// Like the phone's, the queue lives on the audio thread, so a busy page cannot make chunks overlap.
+// It posts a message after each chunk, and closes on null.
+const WORKLET = `
+  registerProcessor('speaker-queue', class extends AudioWorkletProcessor {
+    chunks = [];
+    constructor() {
+      super();
+      this.port.onmessage = ({data}) => (data ? this.chunks.push(data) : (this.chunks = null));
+    }
+    process(_inputs, [[output]]) {
+      for (let filled = 0; filled < output.length && this.chunks?.length; ) {
+        const chunk = this.chunks.shift();
+        const part = chunk.subarray(0, output.length - filled);
+        output.set(part, filled);
+        filled += part.length;
+        if (part.length < chunk.length) this.chunks.unshift(chunk.subarray(part.length));
+        else this.port.postMessage('played');
+      }
+      return this.chunks !== null;
+    }
+  });`;
 
 export function createBrowserSpeaker(context: AudioContext): Speaker {
-  const currentSample = (): number => Math.round(context.currentTime * SAMPLE_RATE_HZ);
+  const workletUrl = URL.createObjectURL(new Blob([WORKLET], {type: 'text/javascript'}));
+  const workletLoaded = context.audioWorklet.addModule(workletUrl);
+  const nowMs = (): number => context.currentTime * SECOND_MS;
 
   return {
     open(onPlayed) {
-      const sources = new Set<AudioBufferSourceNode>();
-      let endSample = 0;
+      let endsAtMs = 0;
+      let isOpen = true;
+      const started = workletLoaded.then(() => {
+        const worklet = new AudioWorkletNode(context, 'speaker-queue', {numberOfInputs: 0});
+        worklet.port.onmessage = () => isOpen && onPlayed?.();
+        worklet.connect(context.destination);
+        return worklet;
+      });
 
       return {
         enqueue(samples) {
-          const buffer = context.createBuffer(1, samples.length, SAMPLE_RATE_HZ);
-          buffer.copyToChannel(samples, 0);
-          const source = new AudioBufferSourceNode(context, {buffer});
-          source.onended = () => {
-            sources.delete(source);
-            onPlayed?.();
-          };
-          sources.add(source);
-          source.connect(context.destination);
-
-          const startSample = Math.max(endSample, currentSample());
-          source.start((startSample + samplesIn(START_LEAD_MS)) / SAMPLE_RATE_HZ);
-          endSample = startSample + samples.length;
+          endsAtMs = Math.max(endsAtMs, nowMs()) + durationMs(samples.length);
+          void started.then(worklet => worklet.port.postMessage(samples));
         },
-        queuedMs: () => durationMs(Math.max(0, endSample - currentSample())),
+        queuedMs: () => Math.max(0, endsAtMs - nowMs()),
         close() {
-          for (const source of sources) {
-            source.onended = null;
-            source.stop();
-          }
-          sources.clear();
+          isOpen = false;
+          void started.then(worklet => {
+            worklet.port.postMessage(null);
+            worklet.disconnect();
+          });
         },
       };
     },
