@@ -1,5 +1,6 @@
-import {it} from 'vitest';
+import {it, onTestFinished} from 'vitest';
 
+import {startLinkProxy} from '@earshot/dev/src/network/linkProxy';
 import {CALL_RECONNECT_MS, RING_TIMEOUT_MS} from '@earshot/protocol';
 import {handsetOf} from '@earshot/server/src/calls/testing/callers';
 import {addEmployee, companyOf, signIn} from '@earshot/server/testing/company';
@@ -10,6 +11,8 @@ import {demoPerson} from '../support/demo';
 import {openPhoneOf} from '../support/phone';
 import {microphoneFlags} from '../support/speech';
 import {browserForThisFile, siteForThisFile} from '../support/stage';
+
+const WEAK_ROUND_TRIP_MS = 800;
 
 const server = await siteForThisFile();
 const browser = await browserForThisFile(microphoneFlags('delivery'));
@@ -33,6 +36,27 @@ it('a call from the first ring to its end', async () => {
   await capture(ana, 'calls/minimised');
   await pressButton(marek, 'End');
   await capture(marek, 'calls/ended');
+});
+
+it('a call on a weak link, and on hold', async () => {
+  const marek = await demoPerson(server, 'marek');
+  const link = await startLinkProxy({
+    target: {port: Number(new URL(server.url).port)},
+    roundTripMs: WEAK_ROUND_TRIP_MS,
+  });
+  onTestFinished(link.close);
+  const far = await openPhoneOf(browser, marek, {serverUrl: `http://127.0.0.1:${link.port}`});
+  const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
+  await callFromDirectory(ana, 'Marek Nowak');
+  await pressButton(far, 'Accept');
+  await far.getByText('Weak connection').waitFor();
+  await capture(far, 'calls/weak-link');
+
+  await ana.evaluate("raiseAudioEvent('interrupted')");
+  await capture(ana, 'calls/on-hold');
+  await far.getByText('Ana put you on hold').waitFor();
+  await capture(far, 'calls/put-on-hold');
+  await pressButton(ana, 'End');
 });
 
 it('calls that do not go through', async () => {

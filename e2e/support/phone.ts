@@ -12,6 +12,8 @@ export const PHONE_SIZE = {width: 390, height: 780};
 export interface PhoneOptions {
   /** The permissions that its owner says no to. */
   refuse?: string[];
+  /** Another way to the server, such as a slow link. */
+  serverUrl?: string;
   /** Runs before the app has loaded, to add an init script. */
   prepare?(page: Page): Promise<unknown>;
 }
@@ -42,7 +44,7 @@ export async function openPhoneOf(
     me: (await person.get('/me')).body,
   };
   const stored = {credentials: JSON.stringify(credentials), signedIn: true, firstRunFinished: true};
-  const page = await openPhone(browser, person.url, {
+  const page = await openPhone(browser, options.serverUrl ?? person.url, {
     ...options,
     async prepare(blank) {
       await blank.addInitScript(items => Object.assign(sessionStorage, items), stored);
