@@ -1,0 +1,12 @@
+import {randomUUID} from 'node:crypto';
+
+import type {PushDevice} from '@earshot/protocol';
+
+import type {Person} from '../../../testing/company';
+
+/** Answers with the token. */
+export async function registerIphone(person: Person, fields: Partial<PushDevice> = {}) {
+  const device = {platform: 'ios', token: randomUUID(), ...fields};
+  await person.post('/me/push-device', device);
+  return device.token;
+}
