@@ -34,7 +34,7 @@ export default defineConfig({
         test: {
           name: 'interop',
           include: [INTEROP],
-          globalSetup: 'server/testing/globalSetup.ts',
+          globalSetup: 'e2e/operations/support/globalSetup.ts',
           fileParallelism: false,
           sequence: {groupOrder: 2},
           testTimeout: 120_000,
