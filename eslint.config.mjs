@@ -11,6 +11,16 @@ const devImports = {
   message: 'Shipped code never imports stand-ins. An entry point hands them in.',
 };
 
+/** Jest and the preview run these, so nothing else would notice that a phone may not. */
+const NOT_ON_HERMES = [
+  ...['toSorted', 'toWellFormed', 'isWellFormed', 'throwIfAborted', 'formatRange'].map(
+    property => ({property}),
+  ),
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    property => ({object: 'Intl', property}),
+  ),
+].map(builtIn => ({...builtIn, message: 'Phone code cannot count on this in Hermes.'}));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.dev-data/', 'app/ios/', 'app/android/']),
   js.configs.recommended,
@@ -52,6 +62,11 @@ export default defineConfig(
       'no-console': ['error', {allow: ['error']}],
       'no-restricted-imports': ['error', {patterns: [devImports]}],
     },
+  },
+  {
+    files: ['{app,protocol}/src/**'],
+    ignores: TESTS,
+    rules: {'no-restricted-properties': ['error', ...NOT_ON_HERMES]},
   },
   {
     files: ['app/src/voice/**'],

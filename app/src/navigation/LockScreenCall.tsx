@@ -1,8 +1,8 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {type ReactNode, useEffect, useSyncExternalStore} from 'react';
 
 import {isLive} from '../calls/callMachine';
 import {PermissionSheet} from '../components/sheets/PermissionSheet';
+import {SheetHost} from '../components/sheets/SheetHost';
 import {useRuntime, useServices} from '../contexts/RuntimeContext';
 import {SessionContext} from '../contexts/SessionContext';
 import {selectCall, selectHasLiveCall, selectIsCallOnScreen} from '../redux/callSlice';
@@ -39,7 +39,7 @@ export function LockScreenCall(): ReactNode {
 
   return (
     <SessionContext value={session}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <CallBackdrop>
           {call.phase === 'incoming' ? (
             <IncomingCallScreen peerId={call.peerId} />
@@ -48,7 +48,7 @@ export function LockScreenCall(): ReactNode {
           )}
         </CallBackdrop>
         <PermissionSheet />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </SessionContext>
   );
 }

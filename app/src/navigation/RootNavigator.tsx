@@ -1,8 +1,8 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 
 import {PermissionSheet} from '../components/sheets/PermissionSheet';
+import {SheetHost} from '../components/sheets/SheetHost';
 import {useRuntime} from '../contexts/RuntimeContext';
 import {SessionContext} from '../contexts/SessionContext';
 import {selectAccountPhase, selectFirstRunStep} from '../redux/accountSlice';
@@ -39,17 +39,17 @@ export function RootNavigator(): ReactNode {
     // The key takes open sheets away with the session. They would otherwise slide out without it.
     <SessionContext key={phase} value={session}>
       <NavigationContainer theme={theme} documentTitle={{enabled: false}}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <BeneathCall>
-            <BottomSheetModalProvider>
+            <SheetHost>
               {phase === 'signedOut' && <SignedOutNavigator />}
               {phase === 'signedIn' && <SignedInScreens />}
               {phase === 'unreadable' && <UnreadableScreen />}
-            </BottomSheetModalProvider>
+            </SheetHost>
           </BeneathCall>
           {phase === 'signedIn' && <CallOverlay />}
           <PermissionSheet />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </NavigationContainer>
     </SessionContext>
   );

@@ -9,11 +9,12 @@ import {mediaScreens} from './screens/media/routes';
 import {settingsScreens} from './screens/settings/routes';
 import {walkieTalkieScreens} from './screens/walkieTalkie/routes';
 import {Stack} from './signedInStack';
-import {STACK_OPTIONS} from './stackOptions';
+import {useStackOptions} from './useStackOptions';
 
 export function SignedInNavigator(): ReactNode {
+  const screenOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {cardScreens}
       {chatScreens}

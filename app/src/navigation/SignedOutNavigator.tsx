@@ -6,13 +6,14 @@ import {CountryPickerScreen} from './screens/signIn/CountryPickerScreen';
 import {ScanInvitationScreen} from './screens/signIn/ScanInvitationScreen';
 import {SignInScreen} from './screens/signIn/SignInScreen';
 import type {SignedOutRoutes} from './signedOutStack';
-import {STACK_OPTIONS} from './stackOptions';
+import {useStackOptions} from './useStackOptions';
 
 const Stack = createStackNavigator<SignedOutRoutes>();
 
 export function SignedOutNavigator(): ReactNode {
+  const screenOptions = useStackOptions();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="CountryPicker" component={CountryPickerScreen} />
       <Stack.Screen name="ScanInvitation" component={ScanInvitationScreen} />

@@ -8,6 +8,13 @@ export const FONTS = {
   bold: 'Inter_700Bold',
 };
 
+/** How far text follows the phone's text size. */
+export const MAX_TEXT_SCALE = {
+  content: 2,
+  /** Titles start large, and whatever does not scroll must leave room for what does. */
+  fixed: 1.35,
+};
+
 export const TYPE = StyleSheet.create({
   tabTitle: {fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5},
   pageTitle: {fontFamily: FONTS.semibold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3},

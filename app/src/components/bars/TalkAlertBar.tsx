@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {TransmissionRef} from '@earshot/protocol';
 
 import {useSession} from '../../contexts/SessionContext';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {selectChannel} from '../../redux/channelsSlice';
 import {selectEmployeeName} from '../../redux/directorySlice';
 import {useAppSelector} from '../../redux/hooks';
@@ -30,13 +31,16 @@ export function TalkAlertBar({alert}: TalkAlertBarProps): ReactNode {
   const backgroundColor = useColors()[`${tone}Tint`];
   const invitation =
     channel?.floor.speakerId === speakerId ? 'Talking to you now' : 'Talked to you';
+  const title = isEmergency ? `Emergency · ${name}` : name;
+  const detail = isEmergency ? (channel?.name ?? 'Walkie-talkie') : invitation;
+  useAnnouncement(`${title}, ${detail}`);
 
   return (
-    <View role="alert" aria-live="assertive" style={styles.row}>
+    <View role="alert" style={styles.row}>
       <View style={styles.bar}>
         <ActivityBar
-          title={isEmergency ? `Emergency · ${name}` : name}
-          detail={isEmergency ? (channel?.name ?? 'Walkie-talkie') : invitation}
+          title={title}
+          detail={detail}
           leading={<Icon name={isEmergency ? 'warning' : 'radio'} color="onFill" />}
           fill={`${tone}Fill`}
           onPress={() => navigation.navigate('Channel', {channelId}, {pop: true})}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Icon} from '../icons/Icon';
 import {Text} from '../text/Text';
 
@@ -9,11 +10,12 @@ interface FieldErrorProps {
 }
 
 export function FieldError({message}: FieldErrorProps): ReactNode {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.row}>
+    <View accessible role="alert" style={styles.row}>
       <Icon name="alert-circle" size={18} color="danger" />
       <Text variant="label" weight="regular" color="danger" style={styles.message}>
         {message}

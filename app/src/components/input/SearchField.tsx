@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {RADII, SIZES} from '../../theme/sizes';
-import {FONTS} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
 import {IconButton} from '../buttons/IconButton';
 import {Icon} from '../icons/Icon';
+import {Input} from './Input';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -18,18 +18,16 @@ export function SearchField({placeholder, value, onChange}: SearchFieldProps): R
   return (
     <View style={[styles.box, {backgroundColor: colors.surface}]}>
       <Icon name="search" size={19} color="slate" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        placeholderTextColor={colors.slate}
-        cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+
         autoCorrect={false}
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        style={[styles.input, {color: colors.ink}]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -53,12 +51,5 @@ const styles = StyleSheet.create({
     marginBottom: 8,
     paddingLeft: 14,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.target,
-    paddingHorizontal: 8,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-  },
+  input: {paddingHorizontal: 8},
 });

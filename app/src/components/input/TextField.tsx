@@ -1,20 +1,19 @@
-import {type ReactNode, type Ref, useState} from 'react';
-import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
+import {type ReactNode, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {RADII, SIZES} from '../../theme/sizes';
-import {FONTS} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
 import {Text} from '../text/Text';
 import {FieldError} from './FieldError';
+import {Input, type InputProps} from './Input';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends InputProps {
   label: string;
   error?: string | null;
   /** Stands before the box, such as a country picker. */
   before?: ReactNode;
   /** Stands inside the box, at its end. */
   accessory?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -40,11 +39,9 @@ export function TextField({
             styles.box,
             {backgroundColor: colors.card, borderColor: error ? colors.danger : calmBorder},
           ]}>
-          <TextInput
+          <Input
             aria-label={label}
-            maxFontSizeMultiplier={2}
-            placeholderTextColor={colors.slate}
-            cursorColor={colors.accent}
+
             {...props}
             onFocus={event => {
               setIsFocused(true);
@@ -54,7 +51,7 @@ export function TextField({
               setIsFocused(false);
               props.onBlur?.(event);
             }}
-            style={[styles.input, {color: colors.ink}, style]}
+            style={[styles.input, style]}
           />
           {accessory}
         </View>
@@ -74,12 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.input,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.control - 2,
-    padding: 14,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-  },
+  input: {minHeight: SIZES.control - 2, padding: 14},
 });

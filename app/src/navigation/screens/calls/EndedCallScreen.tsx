@@ -6,6 +6,7 @@ import {OUTCOME_WORDS} from '../../../calls/outcomes';
 import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../contexts/SessionContext';
 import {stopwatch} from '../../../format/time';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useOpenDirectChat} from '../directory/useOpenDirectChat';
 import {CallButton} from './components/CallButton';
 import {CallPage} from './components/CallPage';
@@ -20,6 +21,7 @@ export function EndedCallScreen({
   const {calls} = useSession();
   const openDirectChat = useOpenDirectChat();
   const {title, advice} = OUTCOME_WORDS[outcome];
+  useAnnouncement(title);
 
   function openChat(): void {
     openDirectChat(peerId);
@@ -44,7 +46,7 @@ export function EndedCallScreen({
       }>
       <Text
         role="alert"
-        aria-live="polite"
+
         variant="sheetTitle"
         weight="regular"
         color="onFill"

@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
+import {type ComponentProps, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {ConnectedCall} from '../../../../calls/callMachine';
 import {Badge} from '../../../../components/indicators/Badge';
 import {firstName} from '../../../../format/people';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {selectCallMicrophone, selectIsCallLinkWeak} from '../../../../redux/callSlice';
 import {selectEmployeeName} from '../../../../redux/directorySlice';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -19,17 +20,22 @@ export function CallNotices({call: {peer, peerId}}: CallNoticesProps): ReactNode
   const isHeld = useAppSelector(selectCallMicrophone) === 'held';
 
   return (
-    <View aria-live="polite" style={styles.notices}>
-      {isHeld && <Badge tone="waiting" icon="pause" label="On hold for another call or app" />}
+    <View style={styles.notices}>
+      {isHeld && <Notice tone="waiting" icon="pause" label="On hold for another call or app" />}
       {peer.microphone === 'held' && (
-        <Badge tone="slate" icon="pause" label={`${name} put you on hold`} />
+        <Notice tone="slate" icon="pause" label={`${name} put you on hold`} />
       )}
       {peer.microphone === 'muted' && (
-        <Badge tone="slate" icon="mic-off" label={`${name} is muted`} />
+        <Notice tone="slate" icon="mic-off" label={`${name} is muted`} />
       )}
-      {isLinkWeak && <Badge tone="waiting" icon="cellular" label="Weak connection" />}
+      {isLinkWeak && <Notice tone="waiting" icon="cellular" label="Weak connection" />}
     </View>
   );
+}
+
+function Notice(badge: ComponentProps<typeof Badge>): ReactNode {
+  useAnnouncement(badge.label);
+  return <Badge {...badge} />;
 }
 
 const styles = StyleSheet.create({

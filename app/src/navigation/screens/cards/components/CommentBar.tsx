@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {RoundButton} from '../../../../components/buttons/RoundButton';
 import {TextField} from '../../../../components/input/TextField';
 import {SIZES} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
-import {RoundButton} from '../../media/components/RoundButton';
 
 interface CommentBarProps {
   recipient: string;

@@ -5,6 +5,7 @@ import type {Position} from '@earshot/protocol';
 
 import {Text} from '../../../../components/text/Text';
 import {useServices} from '../../../../contexts/RuntimeContext';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {regionAround} from '../../../../location/regions';
 import {accuracy, coordinates} from '../../../../location/words';
 import {RADII} from '../../../../theme/sizes';
@@ -19,7 +20,10 @@ export function PositionPreview({position}: PositionPreviewProps): ReactNode {
   const {MapView} = useServices().places;
   const colors = useColors();
   const region = useMemo(() => position && regionAround([position]), [position]);
-
+  const status = position
+    ? (accuracy(position) ?? coordinates(position))
+    : 'Finding your position…';
+  useAnnouncement(status);
   return (
     <>
       {MapView && (
@@ -36,8 +40,8 @@ export function PositionPreview({position}: PositionPreviewProps): ReactNode {
           )}
         </View>
       )}
-      <Text aria-live="polite" variant="secondary" color="slate">
-        {position ? (accuracy(position) ?? coordinates(position)) : 'Finding your position…'}
+      <Text variant="secondary" color="slate">
+        {status}
       </Text>
     </>
   );

@@ -1,5 +1,5 @@
 import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 
 import {failureOf} from '../../../../apis/failure';
 import {Icon} from '../../../../components/icons/Icon';
@@ -59,6 +59,7 @@ export function SaveButton({
       if (isAllowed) {
         await save();
         haptics.play('success');
+        AccessibilityInfo.announceForAccessibility(savedLabel);
       }
       setPhase(isAllowed ? 'saved' : 'unsaved');
     } catch (error) {
@@ -81,7 +82,7 @@ export function SaveButton({
     <View
       accessible
       role="status"
-      aria-live="polite"
+
       style={[styles.saved, {backgroundColor: colors.liveTint}]}>
       <Icon name="checkmark-circle" size={20} color="live" />
       <Text variant="button" color="live" style={styles.label}>

@@ -1,17 +1,16 @@
 import {type ReactNode, useState} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {isTextTooLong} from '@earshot/protocol';
 
 import {IconButton} from '../../../../components/buttons/IconButton';
+import {RoundButton} from '../../../../components/buttons/RoundButton';
+import {Input} from '../../../../components/input/Input';
 import {Card} from '../../../../components/layout/Card';
 import {useSession} from '../../../../contexts/SessionContext';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import type {Chat} from '../../../../messenger/types';
-import {FLOATING_SHADOW, SIZES} from '../../../../theme/sizes';
-import {FONTS} from '../../../../theme/typography';
-import {useColors} from '../../../../theme/useColors';
-import {RoundButton} from '../../media/components/RoundButton';
+import {FLOATING_SHADOW} from '../../../../theme/sizes';
 import {VoiceNoteButton} from '../../media/components/VoiceNoteButton';
 import {useDraft} from '../useDraft';
 import {AttachSheet} from './AttachSheet';
@@ -22,7 +21,6 @@ interface ComposerProps {
 }
 
 export function Composer({chat}: ComposerProps): ReactNode {
-  const colors = useColors();
   const attempt = useAttempt();
   const {messenger} = useSession();
   const [text, setText] = useDraft(chat);
@@ -50,16 +48,14 @@ export function Composer({chat}: ComposerProps): ReactNode {
           iconSize={28}
           onPress={() => setIsAttaching(true)}
         />
-        <TextInput
+        <Input
           multiline
           aria-label="Message"
           placeholder="Message"
-          placeholderTextColor={colors.slate}
-          cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
+
           value={text}
           onChangeText={setText}
-          style={[styles.input, {color: colors.ink}]}
+          style={styles.input}
         />
         {text.trim() === '' ? (
           <VoiceNoteButton conversationId={chat.id} />
@@ -82,16 +78,5 @@ export function Composer({chat}: ComposerProps): ReactNode {
 const styles = StyleSheet.create({
   composer: {gap: 6, paddingHorizontal: 12, paddingBottom: 10},
   row: {flexDirection: 'row', alignItems: 'flex-end', padding: 4, boxShadow: FLOATING_SHADOW},
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZES.target,
-    maxHeight: 132,
-    paddingTop: 14,
-    paddingBottom: 14,
-    paddingLeft: 0,
-    paddingRight: 8,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-  },
+  input: {maxHeight: 132, paddingTop: 14, paddingBottom: 14, paddingLeft: 0, paddingRight: 8},
 });

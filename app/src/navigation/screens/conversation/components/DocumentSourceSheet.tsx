@@ -4,9 +4,9 @@ import type {ReactNode} from 'react';
 import type {DocumentSource} from '@earshot/protocol';
 
 import {Button} from '../../../../components/buttons/Button';
+import {Choice} from '../../../../components/sheets/Choice';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {SourceChoices} from '../../documents/components/SourceChoices';
-import {Choice} from '../../media/components/Choice';
 import {useAttachActions} from '../../media/useAttachActions';
 
 interface DocumentSourceSheetProps {

@@ -9,6 +9,7 @@ import {
 } from '@earshot/protocol';
 
 import {Badge} from '../../../../components/indicators/Badge';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 
 const WARNING_CHARACTERS = 200;
 
@@ -18,10 +19,13 @@ interface LengthWarningProps {
 
 export function LengthWarning({text}: LengthWarningProps): ReactNode {
   const left = MAX_TEXT_CHARACTERS - countCharacters(text);
-  if (isTextTooLong(text)) {
+  const isTooLong = isTextTooLong(text);
+  useAnnouncement(isTooLong ? TEXT_TOO_LONG : null);
+
+  if (isTooLong) {
     const label = left < 0 ? `${TEXT_TOO_LONG}. Remove ${-left}.` : TEXT_TOO_LONG;
     return (
-      <View accessible role="alert" aria-live="polite" style={styles.warning}>
+      <View accessible role="alert" style={styles.warning}>
         <Badge label={label} tone="danger" icon="alert-circle" />
       </View>
     );

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Tappable} from '../../../../components/buttons/Tappable';
+import {Spinner} from '../../../../components/indicators/Spinner';
 import {Text} from '../../../../components/text/Text';
 import {SIZES} from '../../../../theme/sizes';
-import {useColors} from '../../../../theme/useColors';
 import type {OlderMessagesLoader} from '../useOlderMessages';
 
 interface OlderMessagesProps extends OlderMessagesLoader {
@@ -13,12 +13,9 @@ interface OlderMessagesProps extends OlderMessagesLoader {
 
 /** The top of the list. It has one height in every state, so that the messages under it hold still. */
 export function OlderMessages({exist, load, isLoading, error}: OlderMessagesProps): ReactNode {
-  const colors = useColors();
   return (
     <View style={styles.top}>
-      {exist && isLoading && (
-        <ActivityIndicator aria-label="Loading earlier messages" color={colors.slate} />
-      )}
+      {exist && isLoading && <Spinner label="Loading earlier messages" />}
       {exist && !isLoading && (
         <Tappable onPress={load} style={styles.top}>
           <Text variant="label" color="accent" numberOfLines={1} centered>

@@ -1,17 +1,16 @@
 import {type ReactNode, useCallback} from 'react';
-import {ActivityIndicator} from 'react-native';
 
 import type {DocumentSource} from '@earshot/protocol';
 
 import {fetchSources} from '../../../../apis/documentSources';
 import {Button} from '../../../../components/buttons/Button';
+import {Spinner} from '../../../../components/indicators/Spinner';
 import {FieldError} from '../../../../components/input/FieldError';
+import {Choice} from '../../../../components/sheets/Choice';
 import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
 import {useAction} from '../../../../hooks/useAction';
 import {useLoaded} from '../../../../hooks/useLoaded';
-import {useColors} from '../../../../theme/useColors';
-import {Choice} from '../../media/components/Choice';
 import {signInToSource} from '../signInToSource';
 
 const LOOKS = {
@@ -27,7 +26,6 @@ interface SourceChoicesProps {
 
 export function SourceChoices({onOpen, onSignInCancelled}: SourceChoicesProps): ReactNode {
   const session = useSession();
-  const colors = useColors();
   const [sources, reload] = useLoaded(useCallback(() => fetchSources(session.http), [session]));
   const choose = useAction(async (source: DocumentSource) => {
     if (source.isSignedIn || (await signInToSource(session, source.id))) {
@@ -38,7 +36,7 @@ export function SourceChoices({onOpen, onSignInCancelled}: SourceChoicesProps): 
   });
 
   if (sources.phase === 'loading') {
-    return <ActivityIndicator aria-label="Loading your company's sources" color={colors.slate} />;
+    return <Spinner label="Loading your company's sources" />;
   }
   if (sources.phase === 'failed') {
     return (
@@ -66,7 +64,7 @@ export function SourceChoices({onOpen, onSignInCancelled}: SourceChoicesProps): 
           onPress={() => choose.run(source)}
         />
       ))}
-      {choose.isBusy && <ActivityIndicator aria-label="Signing in" color={colors.slate} />}
+      {choose.isBusy && <Spinner label="Signing in" />}
       <FieldError message={choose.error} />
     </>
   );

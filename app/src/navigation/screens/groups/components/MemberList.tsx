@@ -7,10 +7,9 @@ import type {Employee} from '@earshot/protocol';
 
 import {PageList} from '../../../../components/layout/PageList';
 import {PersonRow} from '../../../../components/layout/PersonRow';
+import {byName} from '../../../../format/byName';
 import {RADII, SIZES} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
-
-const alphabet = new Intl.Collator();
 
 interface MemberListProps {
   members: Employee[];
@@ -22,13 +21,10 @@ export function MemberList({members, children}: MemberListProps): ReactNode {
   const navigation = useNavigation();
   const backgroundColor = useColors().card;
   const paddingBottom = useSafeAreaInsets().bottom + SIZES.gutter;
-  const byName = useMemo(
-    () => [...members].sort((one, other) => alphabet.compare(one.fullName, other.fullName)),
-    [members],
-  );
+  const sorted = useMemo(() => byName(members, member => member.fullName), [members]);
   return (
     <PageList
-      data={byName}
+      data={sorted}
       keyExtractor={member => member.id}
       ListHeaderComponent={<>{children}</>}
       contentContainerStyle={{paddingHorizontal: SIZES.gutter, paddingBottom}}
@@ -37,7 +33,7 @@ export function MemberList({members, children}: MemberListProps): ReactNode {
           style={[
             {backgroundColor},
             index === 0 && styles.first,
-            index === byName.length - 1 && styles.last,
+            index === sorted.length - 1 && styles.last,
           ]}>
           <PersonRow
             employeeId={id}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {Banner} from '../../../../components/states/Banner';
 import {useSession} from '../../../../contexts/SessionContext';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import type {Pin} from '../../../../location/pins';
@@ -8,7 +9,6 @@ import {useAppSelector} from '../../../../redux/hooks';
 import {selectLocationsPhase} from '../../../../redux/locationSlice';
 import {type MapFocus, pinInFocus} from '../mapFocus';
 import {useLocationAllowed} from '../useLocationAllowed';
-import {MapNotice} from './MapNotice';
 
 interface MapNoticesProps {
   pins: Pin[];
@@ -27,14 +27,18 @@ export function MapNotices({pins, focus}: MapNoticesProps): ReactNode {
   return (
     <>
       {!isAllowed && (
-        <MapNotice
+        <Banner
+          icon="location-outline"
           message="Earshot needs your location to show colleagues where you are."
           action={{label: 'Settings', onPress: () => attempt(services.permissions.openSettings())}}
         />
       )}
-      {isSoughtMissing && <MapNotice message={`No location is being shared by ${soughtName}.`} />}
+      {isSoughtMissing && (
+        <Banner icon="location-outline" message={`No location is being shared by ${soughtName}.`} />
+      )}
       {phase === 'failed' && pins.length > 0 && (
-        <MapNotice
+        <Banner
+          icon="location-outline"
           message="These positions may be out of date."
           action={{label: 'Retry', onPress: location.reloadMap}}
         />

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 
 import {PageList} from '../../../../components/layout/PageList';
 import {Text} from '../../../../components/text/Text';
+import {byName} from '../../../../format/byName';
 import {coordinates} from '../../../../location/words';
-import {byName} from '../byName';
 import {usePinName} from '../usePinName';
 import type {PinsViewProps} from './PinMap';
 import {PinRow} from './PinRow';

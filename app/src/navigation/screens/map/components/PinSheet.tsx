@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Tappable} from '../../../../components/buttons/Tappable';
 import {Icon, type IconName} from '../../../../components/icons/Icon';
+import {Choice} from '../../../../components/sheets/Choice';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
@@ -15,7 +16,6 @@ import {accuracy} from '../../../../location/words';
 import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
 import {useOpenDirectChat} from '../../directory/useOpenDirectChat';
-import {Choice} from '../../media/components/Choice';
 import {useOpenWalkieTalkie} from '../../walkieTalkie/useOpenWalkieTalkie';
 import {PinRow} from './PinRow';
 

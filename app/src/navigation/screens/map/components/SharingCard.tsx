@@ -8,6 +8,7 @@ import {Toggle} from '../../../../components/input/Toggle';
 import {Card} from '../../../../components/layout/Card';
 import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import {untilWhen} from '../../../../location/words';
 import {ensurePermission} from '../../../../permissions/ensurePermission';
@@ -38,6 +39,7 @@ export function SharingCard({onStarted}: SharingCardProps): ReactNode {
   const own = useAppSelector(selectOwnShare);
   const status = useAppSelector(state => selectStatus(state, session.employeeId));
   const [chosenMs, setChosenMs] = useState<number | null>(HOUR_MS);
+  useAnnouncement(own && status);
 
   async function start(durationMs: number | null): Promise<void> {
     if (await ensurePermission(session, 'location')) {
@@ -58,7 +60,7 @@ export function SharingCard({onStarted}: SharingCardProps): ReactNode {
       <View style={styles.head}>
         <View style={styles.texts}>
           <Text variant="rowTitle">Share my location</Text>
-          <Text aria-live="polite" variant="caption" color="slate">
+          <Text variant="caption" color="slate">
             {status}
           </Text>
         </View>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 
+import {type DiscColors, RoundButton} from '../../../../components/buttons/RoundButton';
 import type {RunningTransfer} from '../useMessageFile';
-import {type DiscColors, RoundButton} from './RoundButton';
 
 interface CancelTransferButtonProps extends DiscColors {
   transfer: RunningTransfer;

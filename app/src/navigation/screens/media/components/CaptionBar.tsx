@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {RoundButton} from '../../../../components/buttons/RoundButton';
 import {FieldError} from '../../../../components/input/FieldError';
-import {RADII, SIZES} from '../../../../theme/sizes';
-import {FONTS} from '../../../../theme/typography';
+import {Input} from '../../../../components/input/Input';
+import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
-import {RoundButton} from './RoundButton';
 
 interface CaptionBarProps {
   caption: string;
@@ -21,17 +21,15 @@ export function CaptionBar({caption, onChange, error, isBusy, onSend}: CaptionBa
     <View style={styles.foot}>
       <FieldError message={error} />
       <View style={[styles.bar, {backgroundColor: colors.card}]}>
-        <TextInput
+        <Input
           aria-label="Caption"
           placeholder="Add a caption"
-          placeholderTextColor={colors.slate}
-          cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
+
           multiline
           readOnly={isBusy}
           value={caption}
           onChangeText={onChange}
-          style={[styles.input, {color: colors.ink}]}
+          style={styles.input}
         />
         <RoundButton label="Send" icon="send" disabled={isBusy} onPress={() => onSend()} />
       </View>
@@ -42,12 +40,5 @@ export function CaptionBar({caption, onChange, error, isBusy, onSend}: CaptionBa
 const styles = StyleSheet.create({
   foot: {gap: 8, padding: 12, paddingTop: 6},
   bar: {flexDirection: 'row', alignItems: 'flex-end', padding: 4, borderRadius: RADII.card},
-  input: {
-    flex: 1,
-    minHeight: SIZES.target,
-    maxHeight: 132,
-    padding: 13,
-    fontFamily: FONTS.regular,
-    fontSize: 16,
-  },
+  input: {maxHeight: 132, padding: 13},
 });

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {inBubble} from '../../../../components/buttons/RoundButton';
 import {Tappable} from '../../../../components/buttons/Tappable';
 import {IconTile} from '../../../../components/icons/IconTile';
 import {Text} from '../../../../components/text/Text';
@@ -8,7 +9,6 @@ import {fileSize} from '../../../../format/fileSize';
 import {fileLook} from '../fileLook';
 import {type MediaContentProps, useMessageFile} from '../useMessageFile';
 import {CancelTransferButton} from './CancelTransferButton';
-import {inBubble} from './RoundButton';
 import {ShareFileButton} from './ShareFileButton';
 
 export function DocumentContent({message, isOwn, onLongPress}: MediaContentProps): ReactNode {

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from '../../../../components/buttons/IconButton';
+import {ON_PICTURE, RoundButton} from '../../../../components/buttons/RoundButton';
 import {IconTile} from '../../../../components/icons/IconTile';
 import {ListRow} from '../../../../components/layout/ListRow';
 import {stopwatch} from '../../../../format/time';
@@ -11,7 +12,6 @@ import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
 import {fileLook} from '../fileLook';
 import {PictureTag} from './PictureTag';
-import {ON_PICTURE, RoundButton} from './RoundButton';
 
 interface DraftCardProps {
   draft: Draft;

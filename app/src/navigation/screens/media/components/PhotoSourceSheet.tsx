@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
+import {Choice} from '../../../../components/sheets/Choice';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {useAttachActions} from '../useAttachActions';
-import {Choice} from './Choice';
 
 interface PhotoSourceSheetProps {
   conversationId: string;

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {MediaPayload} from '@earshot/protocol';
 
+import {Disc, ON_PICTURE} from '../../../../components/buttons/RoundButton';
 import {Tappable} from '../../../../components/buttons/Tappable';
 import {fileSize} from '../../../../format/fileSize';
 import {stopwatch} from '../../../../format/time';
@@ -14,7 +15,6 @@ import {useColors} from '../../../../theme/useColors';
 import {type MediaContentProps, type MessageFile, useMessageFile} from '../useMessageFile';
 import {CancelTransferButton} from './CancelTransferButton';
 import {PictureTag} from './PictureTag';
-import {Disc, ON_PICTURE} from './RoundButton';
 
 /** A very tall or very wide picture is cropped in the bubble, and whole in the viewer. */
 function aspectRatioOf({width = 4, height = 3}: MediaPayload): number {

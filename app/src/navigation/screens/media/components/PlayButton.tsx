@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
+import {RoundButton, inBubble} from '../../../../components/buttons/RoundButton';
 import type {ShownTrack} from '../useTrack';
 import {CancelTransferButton} from './CancelTransferButton';
-import {RoundButton, inBubble} from './RoundButton';
 
 interface PlayButtonProps {
   track: ShownTrack;

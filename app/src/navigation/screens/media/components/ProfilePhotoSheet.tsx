@@ -2,13 +2,13 @@ import type {ReactNode} from 'react';
 
 import {removeProfilePhoto} from '../../../../apis/attachments';
 import {FieldError} from '../../../../components/input/FieldError';
+import {Choice} from '../../../../components/sheets/Choice';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {useSession} from '../../../../contexts/SessionContext';
 import {useAction} from '../../../../hooks/useAction';
 import {chooseProfilePhoto} from '../../../../media/profilePhoto';
 import {selectEmployee} from '../../../../redux/directorySlice';
 import {useAppSelector} from '../../../../redux/hooks';
-import {Choice} from './Choice';
 
 interface ProfilePhotoSheetProps {
   onClose(): void;

@@ -1,12 +1,12 @@
 import {type ReactNode, useState} from 'react';
 import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 
+import {Disc} from '../../../../components/buttons/RoundButton';
 import {LeaveGuard} from '../../../../components/sheets/LeaveGuard';
 import {useSession} from '../../../../contexts/SessionContext';
 import {SIZES} from '../../../../theme/sizes';
 import {useVoiceNote} from '../useVoiceNote';
 import {RecordingBar} from './RecordingBar';
-import {Disc} from './RoundButton';
 
 const LONGEST_TAP_MS = 400;
 const SLIDE_TO_CANCEL = 90;

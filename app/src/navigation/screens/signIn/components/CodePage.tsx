@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {CODE_DIGITS, formatPhoneNumber} from '@earshot/protocol';
 
 import {Button} from '../../../../components/buttons/Button';
 import {IconButton} from '../../../../components/buttons/IconButton';
 import {Icon} from '../../../../components/icons/Icon';
+import {Spinner} from '../../../../components/indicators/Spinner';
 import {FieldError} from '../../../../components/input/FieldError';
 import {Card} from '../../../../components/layout/Card';
 import {Text} from '../../../../components/text/Text';
 import {stopwatch} from '../../../../format/time';
-import {useColors} from '../../../../theme/useColors';
 import {type CodeExchange, useCodeEntry} from '../useCodeEntry';
 import {CodeBoxes} from './CodeBoxes';
 import {FirstRunPage} from './FirstRunPage';
@@ -24,13 +24,12 @@ interface CodePageProps extends CodeExchange {
 /** Takes the code from an SMS: to sign in, or to confirm a new number. */
 export function CodePage({phoneE164, ...exchange}: CodePageProps): ReactNode {
   const navigation = useNavigation();
-  const colors = useColors();
   const {digits, problem, isBusy, resendInMs, unlockInMs, change, resend} = useCodeEntry(exchange);
   const canRetry = digits.length === CODE_DIGITS && problem !== null;
 
   function renderStatus(): ReactNode {
     if (isBusy) {
-      return <ActivityIndicator aria-label="Please wait" color={colors.ink} />;
+      return <Spinner label="Please wait" />;
     }
     if (unlockInMs > 0) {
       return (

@@ -1,6 +1,6 @@
 import {type ReactNode, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
-import Animated, {Easing, useSharedValue, withTiming} from 'react-native-reanimated';
+import Animated, {Easing, ReduceMotion, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import {SECOND_MS} from '@earshot/protocol';
 
@@ -14,6 +14,13 @@ import {screenReaderTap} from '../screenReaderTap';
 import {RoundAction} from './RoundAction';
 
 export const EMERGENCY_HOLD_MS = SECOND_MS;
+
+/** It shows how long is left to hold, so it runs even where motion is reduced. */
+const COUNTDOWN = {
+  duration: EMERGENCY_HOLD_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 
 interface EmergencyButtonProps {
   channelId: string;
@@ -36,7 +43,7 @@ export function EmergencyButton({channelId}: EmergencyButtonProps): ReactNode {
   function hold(): void {
     cancelCountdown.current?.();
     cancelCountdown.current = services.clock.after(EMERGENCY_HOLD_MS, callEmergency);
-    scale.set(withTiming(1, {duration: EMERGENCY_HOLD_MS, easing: Easing.linear}));
+    scale.set(withTiming(1, COUNTDOWN));
   }
 
   function letGo(): void {

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 
-import {Tappable, type TappableProps} from '../../../../components/buttons/Tappable';
-import {Icon, type IconName} from '../../../../components/icons/Icon';
-import type {ColorName} from '../../../../theme/colors';
-import {RADII} from '../../../../theme/sizes';
-import {useColors} from '../../../../theme/useColors';
+import type {ColorName} from '../../theme/colors';
+import {RADII} from '../../theme/sizes';
+import {useColors} from '../../theme/useColors';
+import {Icon, type IconName} from '../icons/Icon';
+import {Tappable, type TappableProps} from './Tappable';
 
 const SIZE = 44;
 const RING_RADIUS = 18;

@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import type {IconName} from '../../../../components/icons/Icon';
-import {IconTile} from '../../../../components/icons/IconTile';
-import {ListRow} from '../../../../components/layout/ListRow';
-import type {Tone} from '../../../../theme/colors';
+import type {Tone} from '../../theme/colors';
+import type {IconName} from '../icons/Icon';
+import {IconTile} from '../icons/IconTile';
+import {ListRow} from '../layout/ListRow';
 
 interface ChoiceProps {
   title: string;

@@ -1,0 +1,11 @@
+import {useEffect} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Has a screen reader say this when it appears or changes. iOS has no `aria-live`. */
+export function useAnnouncement(text: string | null | undefined): void {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+}
