@@ -1,7 +1,7 @@
 import {gzipSync} from 'node:zlib';
 import {describe, expect, it} from 'vitest';
 
-import {MAX_ATTACHMENT_BYTES} from '@earshot/protocol';
+import {MAX_ATTACHMENT_BYTES, UNKNOWN_MIME} from '@earshot/protocol';
 
 import {serverForThisFile} from '../../testing/serverForThisFile';
 import {download, send} from '../attachments/testing/files';
@@ -124,6 +124,13 @@ it.each(['/../oauth', '/Plans/..%5C..'])(
     expect(codeOf(await ana.get(`${source}/entries?folderId=${path}`))).toBe('not_found');
   },
 );
+
+it('copies a file whose stated type is malformed', async () => {
+  const {ana, source, standIns} = await withAnaSignedIn(server);
+  standIns.files.get('/Rota.txt')!.mime = 'Text file';
+
+  expect((await ana.post(`${source}/copies`, ROTA)).body.payload.mime).toBe(UNKNOWN_MIME);
+});
 
 it('refuses a listing that unpacks to more than the limit', async () => {
   const {ana, source, standIns} = await withAnaSignedIn(server);

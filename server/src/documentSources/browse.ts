@@ -7,6 +7,8 @@ import {
   type FolderQuery,
   SOURCE_COPY_TIMEOUT_MS,
   type SourceFile,
+  UNKNOWN_MIME,
+  newAttachmentRequest,
   tidyFileName,
 } from '@earshot/protocol';
 
@@ -27,6 +29,9 @@ const LIBRARIES = {webdav: webdavLibrary, cmis: cmisLibrary};
 
 /** Uncompressed, so that Content-Length is the size of the file. */
 const DOWNLOAD = {headers: {'Accept-Encoding': 'identity'}, timeoutMs: SOURCE_COPY_TIMEOUT_MS};
+
+/** An employee cannot correct a type that the source has wrong. */
+const mimeOrUnknown = newAttachmentRequest.shape.mime.catch(UNKNOWN_MIME);
 
 function askAs(services: Services, account: Account): Ask {
   return (request, read) =>
@@ -77,7 +82,7 @@ export async function copyFile(
   return ask({...DOWNLOAD, url: contentUrl}, download =>
     importAttachment(services, caller, {
       fileName: entry.name,
-      mime: entry.mime,
+      mime: mimeOrUnknown.parse(entry.mime),
       size: sizeOf(entry, download),
       source: library.attachmentSource,
       sourceRef: contentUrl.href,
