@@ -35,7 +35,7 @@ it('sending a file from a source', async () => {
   await tap(phone, 'Tandem lift plan');
   await capture(phone, 'documents/send');
   await tap(phone, 'Send file');
-  await phone.getByRole('button', {name: 'Attach'}).waitFor();
+  await phone.getByRole('dialog').waitFor({state: 'detached'});
   await capture(phone, 'documents/sent');
 });
 

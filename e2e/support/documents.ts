@@ -38,4 +38,5 @@ export async function signInToSource(phone: Page, source: string): Promise<void>
     .getByRole('link', {name: 'Allow'})
     .evaluate((link: HTMLElement) => void setTimeout(() => link.click()));
   await phone.getByRole('heading', {name: source}).waitFor();
+  await phone.getByRole('dialog').waitFor({state: 'detached'});
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {
-  IoFolderOpenOutline,
+  IoCloudOutline,
   IoGridOutline,
   IoListOutline,
   IoPeopleOutline,
@@ -18,7 +18,7 @@ const SECTIONS = [
   {path: '/employees', title: 'Employees', icon: IoPersonOutline},
   {path: '/groups', title: 'Groups', icon: IoPeopleOutline},
   {path: '/channels', title: 'Channels', icon: IoRadioOutline},
-  {path: '/document-sources', title: 'Document sources', icon: IoFolderOpenOutline},
+  {path: '/document-sources', title: 'Document sources', icon: IoCloudOutline},
   {path: '/deletion-requests', title: 'Deletion requests', icon: IoTrashOutline},
   {path: '/audit-log', title: 'Audit log', icon: IoListOutline},
   {path: '/settings', title: 'Settings', icon: IoSettingsOutline},

@@ -1,7 +1,7 @@
 import {Button, Stack} from '@mantine/core';
 import {useQuery} from '@tanstack/react-query';
 import {type ReactElement, useState} from 'react';
-import {IoFolderOpenOutline} from 'react-icons/io5';
+import {IoCloudOutline} from 'react-icons/io5';
 
 import type {AdminDocumentSource} from '@earshot/protocol';
 
@@ -31,7 +31,7 @@ export function DocumentSourcesPage(): ReactElement {
           <Stack gap="xl">
             {sources.length === 0 ? (
               <Notice
-                icon={IoFolderOpenOutline}
+                icon={IoCloudOutline}
                 title="No sources yet"
                 description="Add your company's cloud drive or content management system."
               />

@@ -1,4 +1,4 @@
-import {NativeSelect, SimpleGrid, TextInput} from '@mantine/core';
+import {Group, NativeSelect, SimpleGrid, TextInput} from '@mantine/core';
 import {schemaResolver, useForm} from '@mantine/form';
 import type {ReactElement} from 'react';
 
@@ -47,10 +47,21 @@ export function SourceDialog({source, onClose}: Props): ReactElement {
       error={save.error}
       onSubmit={form.onSubmit(values => save.mutate(values, {onSuccess: onClose}))}
       onClose={onClose}>
-      <SimpleGrid cols={{base: 1, sm: 2}}>
-        <TextInput label="Name" dir="auto" data-autofocus {...form.getInputProps('name')} />
-        <NativeSelect label="Kind" data={KIND_OPTIONS} {...form.getInputProps('kind')} />
-      </SimpleGrid>
+      <Group align="start">
+        <TextInput
+          label="Name"
+          flex="1 1 180px"
+          dir="auto"
+          data-autofocus
+          {...form.getInputProps('name')}
+        />
+        <NativeSelect
+          label="Kind"
+          flex="1 1 300px"
+          data={KIND_OPTIONS}
+          {...form.getInputProps('kind')}
+        />
+      </Group>
       <TextInput
         label="Address"
         type="url"

@@ -44,7 +44,7 @@ export function SendFileSheet({
   return (
     <Sheet title="Send this file?" onClose={onClose}>
       <EntryRow entry={file} lines={0} style={styles.file} />
-      <Text color="slate">Everyone in the chat gets a copy of the file as it is now.</Text>
+      <Text color="slate">Everyone in the chat gets a copy.</Text>
       <FieldError message={isTooLarge ? FILE_TOO_LARGE.message : send.error} />
       <Button
         label={send.isBusy ? 'Copying…' : 'Send file'}
