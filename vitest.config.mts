@@ -1,6 +1,7 @@
 import {defineConfig} from 'vitest/config';
 
 const INTEROP = '{server,dev,e2e}/**/*.interop.test.ts';
+const DASHBOARD = 'e2e/dashboard/*.test.ts';
 
 // The phone app's tests run under Jest (see app/jest.config.mjs), which React Native needs.
 export default defineConfig({
@@ -18,13 +19,27 @@ export default defineConfig({
       },
       {
         test: {
+          name: 'dashboard',
+          include: [DASHBOARD],
+          globalSetup: 'e2e/support/dashboardSetup.ts',
+          // Each file has its own server, database and browser, so a worker may keep its modules.
+          isolate: false,
+          maxWorkers: 2,
+          sequence: {groupOrder: 1},
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          expect: {poll: {timeout: 15_000}},
+        },
+      },
+      {
+        test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
-          exclude: ['**/node_modules/**', INTEROP],
+          exclude: ['**/node_modules/**', INTEROP, DASHBOARD],
           globalSetup: 'e2e/support/globalSetup.ts',
           // Audio runs in real time, so these tests get the machine to themselves.
           fileParallelism: false,
-          sequence: {groupOrder: 1},
+          sequence: {groupOrder: 2},
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: {poll: {timeout: 15_000}},
@@ -36,7 +51,7 @@ export default defineConfig({
           include: [INTEROP],
           globalSetup: 'e2e/operations/support/globalSetup.ts',
           fileParallelism: false,
-          sequence: {groupOrder: 2},
+          sequence: {groupOrder: 3},
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: {poll: {timeout: 15_000}},
@@ -48,7 +63,7 @@ export default defineConfig({
           include: ['e2e/screens/*.screens.ts'],
           globalSetup: 'e2e/support/globalSetup.ts',
           maxWorkers: 2,
-          sequence: {groupOrder: 3},
+          sequence: {groupOrder: 4},
           testTimeout: 180_000,
           hookTimeout: 180_000,
         },

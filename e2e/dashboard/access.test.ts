@@ -30,6 +30,14 @@ async function widthOnASmallPhone(page: Page) {
   return page.evaluate(() => document.documentElement.scrollWidth);
 }
 
+it('the check notices text that is too faint in the dark alone', async () => {
+  const page = await openDashboard(admin, 'groups');
+
+  await page.getByRole('heading', {level: 1}).evaluate(title => (title.style.color = '#222'));
+
+  expect(await accessFaults(page)).toEqual([expect.stringContaining('color-contrast')]);
+});
+
 describe('for anyone, on any screen', () => {
   it.each([
     ['Sign in', server, ''],

@@ -1,12 +1,23 @@
-import {AxeBuilder} from '@axe-core/playwright';
-import {readFile} from 'node:fs/promises';
+import type axe from 'axe-core';
+import {mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import type {Locator, Page} from 'playwright-core';
-import {afterEach, expect} from 'vitest';
+import {afterEach, expect, onTestFinished} from 'vitest';
 
 import {SESSION_COOKIE} from '@earshot/server/src/http/access';
 import type {HttpClient} from '@earshot/server/testing/httpClient';
 
 import {browserForThisFile} from './stage';
+
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
+const AXE_SCRIPT = createRequire(import.meta.url).resolve('axe-core/axe.min.js');
 
 type Visitor = Pick<HttpClient, 'url' | 'token'>;
 
@@ -65,6 +76,14 @@ export function textOf(locator: Locator): () => Promise<string> {
   return async () => (await locator.allInnerTexts()).join(' ').replace(/\s+/g, ' ');
 }
 
+/** Answers with its path. It lasts until the test ends. */
+async function saveFile(name: string, contents: string | Buffer): Promise<string> {
+  const folder = await mkdtemp(join(tmpdir(), 'earshot-upload-'));
+  onTestFinished(() => rm(folder, {recursive: true}));
+  await writeFile(join(folder, name), contents);
+  return join(folder, name);
+}
+
 export async function chooseFile(
   page: Page,
   name: string,
@@ -74,7 +93,18 @@ export async function chooseFile(
     page.waitForEvent('filechooser'),
     press(page, 'Choose a file'),
   ]);
-  await chooser.setFiles({name, mimeType: 'text/csv', buffer: Buffer.from(contents)});
+  await chooser.setFiles(await saveFile(name, contents));
+}
+
+/** Through Chromium's own drag and drop, which a page gets only if it accepts the drag. */
+export async function dropFiles(target: Locator, byName: Record<string, string>): Promise<void> {
+  const files = await Promise.all(Object.entries(byName).map(file => saveFile(...file)));
+  const {x, y} = (await target.boundingBox())!;
+  const chromium = await target.page().context().newCDPSession(target.page());
+  const data = {items: [], files, dragOperationsMask: 1};
+  for (const type of ['dragEnter', 'dragOver', 'drop'] as const) {
+    await chromium.send('Input.dispatchDragEvent', {type, x, y, data});
+  }
 }
 
 export async function download(page: Page, button: string): Promise<string> {
@@ -87,13 +117,21 @@ export async function untilLoaded(page: Page): Promise<void> {
   await page.getByRole('status', {name: 'Loading'}).waitFor({state: 'detached'});
 }
 
+function runAxe(page: Page, options: axe.RunOptions = {}): Promise<axe.Result[]> {
+  return page.evaluate(
+    async options => (await window.axe.run({...options, resultTypes: ['violations']})).violations,
+    options,
+  );
+}
+
 /** What axe finds wrong with the page. Only colours differ in the dark, so only they are rechecked. */
 export async function accessFaults(page: Page): Promise<string[]> {
-  const light = await new AxeBuilder({page}).setLegacyMode().analyze();
+  await page.evaluate(await readFile(AXE_SCRIPT, 'utf8'));
+  const light = await runAxe(page);
   await page.emulateMedia({colorScheme: 'dark'});
   await page.locator('html[data-mantine-color-scheme="dark"]').waitFor();
-  const dark = await new AxeBuilder({page}).setLegacyMode().withRules('color-contrast').analyze();
-  return [...light.violations, ...dark.violations].flatMap(({id, nodes}) =>
+  const dark = await runAxe(page, {runOnly: ['color-contrast']});
+  return [...light, ...dark].flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
   );
 }
