@@ -7,6 +7,7 @@ import {
   chooseFile,
   dashboardForThisFile,
   download,
+  dropFiles,
   press,
   rowOf,
   textOf,
@@ -18,9 +19,13 @@ const openDashboard = await dashboardForThisFile();
 
 const STAFF = 'Name,Mobile,Team\nZoë Adler,07400 765432,Yard\nAl Reed,0161 496 0123,Yard';
 
-async function previewOf(contents: string | Buffer) {
+async function importPage() {
   const {admin} = await companyOf(server, 0);
-  const page = await openDashboard(admin, 'employees/import');
+  return openDashboard(admin, 'employees/import');
+}
+
+async function previewOf(contents: string | Buffer) {
+  const page = await importPage();
   await chooseFile(page, 'staff.csv', contents);
   return page;
 }
@@ -33,6 +38,22 @@ describe('importing a spreadsheet', () => {
     await page.getByRole('link', {name: 'See employees'}).click();
 
     await expect.poll(textOf(rowOf(page, 'Yard'))).toContain('Zoë Adler');
+  });
+
+  it('previews a file that is dropped on the page', async () => {
+    const page = await importPage();
+
+    await dropFiles(page.getByText('Drop your staff list'), {'staff.csv': STAFF});
+
+    await expect.poll(textOf(rowOf(page, 'Zoë Adler'))).toContain('Invite');
+  });
+
+  it('does not choose between two files dropped together', async () => {
+    const page = await importPage();
+
+    await dropFiles(page.getByText('Drop your staff list'), {'a.csv': STAFF, 'b.csv': STAFF});
+
+    await expect.poll(textOf(page.getByRole('alert'))).toContain('one file at a time');
   });
 
   it('hands back the rows to fix', async () => {

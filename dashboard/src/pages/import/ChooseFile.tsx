@@ -1,5 +1,5 @@
 import {Alert, Button, FileButton, List, Paper, Title} from '@mantine/core';
-import {type DragEvent, type ReactElement, useState} from 'react';
+import {type DragEvent, type ReactElement, useRef, useState} from 'react';
 import {IoDocumentTextOutline} from 'react-icons/io5';
 
 import {
@@ -21,8 +21,11 @@ interface Props {
 export function ChooseFile({onChoose}: Props): ReactElement {
   const [isDraggedOver, setIsDraggedOver] = useState(false);
   const [problem, setProblem] = useState<string>();
+  const forgetChoice = useRef<() => void>(null);
 
   function take(file: File | null): void {
+    // Or the browser would ignore the same file when it is mended and chosen again.
+    forgetChoice.current?.();
     if (file && file.size > MAX_IMPORT_BYTES) {
       setProblem(IMPORT_TOO_LARGE);
       return;
@@ -41,7 +44,12 @@ export function ChooseFile({onChoose}: Props): ReactElement {
   function drop(event: DragEvent): void {
     event.preventDefault();
     setIsDraggedOver(false);
-    take(event.dataTransfer.files.item(0));
+    const {files} = event.dataTransfer;
+    if (files.length > 1) {
+      setProblem('Drop one file at a time.');
+    } else {
+      take(files.item(0));
+    }
   }
 
   return (
@@ -59,7 +67,7 @@ export function ChooseFile({onChoose}: Props): ReactElement {
           icon={IoDocumentTextOutline}
           title="Drop your staff list here"
           description={`An .xlsx or CSV file of up to ${countOf(MAX_IMPORT_ROWS, 'row')} and ${MAX_IMPORT_MB} MB.`}>
-          <FileButton accept=".xlsx,.csv,.tsv,.txt" onChange={take}>
+          <FileButton accept=".xlsx,.csv,.tsv,.txt" resetRef={forgetChoice} onChange={take}>
             {props => <Button {...props}>Choose a file</Button>}
           </FileButton>
         </Notice>
