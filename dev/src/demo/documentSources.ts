@@ -9,10 +9,12 @@ import {
   standInSettings,
 } from '../documentServers/documentServers';
 import type {DemoCrew} from './company';
+import {at} from './post';
 
 export async function seedDocumentSources(services: Services, {priya}: DemoCrew): Promise<void> {
-  await addSource(services, priya, standInSettings(services.settings.publicUrl, 'webdav'));
-  await addSource(services, priya, standInSettings(services.settings.publicUrl, 'cmis'));
+  const lastWeek = at(services, '14:30', 6);
+  await addSource(lastWeek, priya, standInSettings(services.settings.publicUrl, 'webdav'));
+  await addSource(lastWeek, priya, standInSettings(services.settings.publicUrl, 'cmis'));
 }
 
 /** The database outlives the dev server, whose host or port may differ at the next start. */
