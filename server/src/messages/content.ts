@@ -10,7 +10,10 @@ export type StoredMessage = Attributes<MessageRow>;
 const NO_CONTENT = {body: null, payload: null};
 
 /** JSON escapes what UTF-8 cannot carry, such as half an emoji, so any text comes back the same. */
-export function sealContent(key: Buffer, {id, body, payload}: Message): Buffer {
+export function sealContent(
+  key: Buffer,
+  {id, body, payload}: Pick<Message, 'id' | 'body' | 'payload'>,
+): Buffer {
   return seal(key, `message:${id}`, JSON.stringify({body, payload}));
 }
 

@@ -1,4 +1,3 @@
-import type {Router} from 'express';
 import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {describe, expect, it} from 'vitest';
@@ -7,34 +6,19 @@ import {clientEvents} from '@earshot/protocol';
 
 import {createFeatures} from '../../src/features';
 import {createLocalBus} from '../../src/gateways/localBus';
-import {createRouters} from '../../src/http/createApp';
 import {Hub} from '../../src/socket/hub';
 import {companyOf} from '../company';
 import {HttpClient} from '../httpClient';
+import {listRoutes} from '../listRoutes';
 import {serverForThisFile} from '../serverForThisFile';
 import {type IsolationCases, sceneOn} from './scene';
 
 const server = await serverForThisFile();
 
-function routesOf(router: Router, prefix = ''): string[] {
-  const names = router.stack.flatMap(({route}) => {
-    if (!route) {
-      throw new Error('Add routes directly to the routers, so that this suite can list them');
-    }
-    return route.stack.map(({method}) => `${method.toUpperCase()} ${prefix}${route.path}`);
-  });
-  return [...new Set(names)];
-}
-
-function listRoutes() {
-  // These features are only listed. A hub of their own keeps them from taking the server's signals.
+/** These are only listed. A hub of their own keeps them from taking the server's signals. */
+function spareFeatures() {
   const bus = createLocalBus();
-  const routers = createRouters(createFeatures({...server.services, bus, hub: new Hub(bus)}));
-  return {
-    open: routesOf(routers.open),
-    signedIn: routesOf(routers.signedIn),
-    admin: routesOf(routers.admin, '/admin'),
-  };
+  return createFeatures({...server.services, bus, hub: new Hub(bus)});
 }
 
 async function loadCases(): Promise<{file: string; cases: IsolationCases}[]> {
@@ -50,7 +34,7 @@ async function statusOf(client: HttpClient, route: string): Promise<number> {
   return (await client.request(method, path.replace(/:\w+/g, randomUUID()))).status;
 }
 
-const routes = listRoutes();
+const routes = listRoutes(spareFeatures());
 const caseFiles = await loadCases();
 const [employee] = (await companyOf(server, 1)).people;
 
