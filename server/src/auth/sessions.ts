@@ -1,8 +1,10 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {QueryTypes, type Transaction} from 'sequelize';
+import type {Transaction} from 'sequelize';
 
 import {DAY_MS, type EmployeeStatus, HOUR_MS} from '@earshot/protocol';
 
+import {groupRead} from '../db/groupRead';
+import {queryRows} from '../db/queryRows';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
 import type {Caller} from './caller';
@@ -12,6 +14,8 @@ export const SESSION_IDLE_LIMIT_MS = 90 * DAY_MS;
 const LAST_USED_PRECISION_MS = HOUR_MS;
 
 interface FoundSession extends Caller {
+  /** The token's hash, in hex. */
+  id: string;
   status: EmployeeStatus;
   lastUsedAt: Date;
   revokedAt: Date | null;
@@ -36,15 +40,22 @@ export async function startSession(
   return token;
 }
 
+const findSession = groupRead((db, tokenHashes) =>
+  queryRows<FoundSession>(
+    db,
+    `SELECT hash AS id, s.id AS "sessionId", s.last_used_at AS "lastUsedAt",
+            s.revoked_at AS "revokedAt", e.id AS "employeeId", e.company_id AS "companyId",
+            e.role, e.status
+     FROM unnest($tokenHashes::text[]) hash
+     JOIN sessions s ON s.token_hash = decode(hash, 'hex')
+     JOIN employees e ON e.id = s.employee_id`,
+    {tokenHashes},
+  ),
+);
+
 /** Refuses with 401 and a `SessionEndReason` as the code. */
 export async function authenticate({db, clock}: Services, token: string): Promise<Caller> {
-  const [session] = await db.sequelize.query<FoundSession>(
-    `SELECT s.id AS "sessionId", s.last_used_at AS "lastUsedAt", s.revoked_at AS "revokedAt",
-            e.id AS "employeeId", e.company_id AS "companyId", e.role, e.status
-     FROM sessions s JOIN employees e ON e.id = s.employee_id
-     WHERE s.token_hash = $1`,
-    {bind: [hashToken(token)], type: QueryTypes.SELECT},
-  );
+  const session = await findSession(db, hashToken(token).toString('hex'));
   if (session?.status === 'deactivated') {
     throw new Refusal(401, 'deactivated', 'Your account has been deactivated');
   }

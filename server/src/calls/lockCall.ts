@@ -1,6 +1,7 @@
 import type {InferAttributes, Transaction} from 'sequelize';
 
 import type {Caller} from '../auth/caller';
+import {groupRead} from '../db/groupRead';
 import {notFound} from '../refusal';
 import type {Services} from '../services';
 import type {CallRecordRow, CallSeatRow} from './models';
@@ -43,18 +44,23 @@ export async function lockOwnCall(
   return call;
 }
 
+const findSeat = groupRead(async (db, employeeIds) => {
+  const seats = await db.CallSeat.findAll({where: {employeeId: employeeIds}});
+  return seats.map(({employeeId, callId}) => ({id: employeeId, callId}));
+});
+
 /** Runs `act` on the call that the caller has a seat in. Answers null if they are free. */
 export async function withCurrentCall<T>(
   services: Services,
   {employeeId}: Caller,
   act: (call: LockedCall) => Promise<T>,
 ): Promise<T | null> {
-  const seat = await services.db.CallSeat.findByPk(employeeId, {raw: true});
-  return (
-    seat &&
-    services.db.transaction(async transaction =>
-      act(await lockCall(services, seat.callId, transaction)),
-    )
+  const seat = await findSeat(services.db, employeeId);
+  if (!seat) {
+    return null;
+  }
+  return services.db.transaction(async transaction =>
+    act(await lockCall(services, seat.callId, transaction)),
   );
 }
 

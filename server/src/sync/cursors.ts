@@ -1,5 +1,6 @@
 import {UNKNOWN_CURSOR} from '@earshot/protocol';
 
+import {groupRead} from '../db/groupRead';
 import {queryRows} from '../db/queryRows';
 import {Refusal} from '../refusal';
 import type {Services} from '../services';
@@ -28,13 +29,18 @@ export interface DirectoryCursor {
 const SYNC_CURSOR = /^(\d+)\.(\d{1,16})(?:\.(\d{1,16}))?$/;
 const DIRECTORY_CURSOR = /^(\d+)\.(\d{1,16})(?:\.([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}))?$/;
 
-export async function readHead({db}: Services, companyId: string): Promise<Head> {
-  const [head] = await queryRows<{seq: string | null; epoch: number}>(
+const findHead = groupRead((db, companyIds) =>
+  queryRows<{id: string; seq: string | null; epoch: number}>(
     db,
-    `SELECT (SELECT last_seq FROM change_counters WHERE company_id = $companyId) AS seq,
-            'change_counters'::regclass::oid AS epoch`,
-    {companyId},
-  );
+    `SELECT id, (SELECT last_seq FROM change_counters WHERE company_id = id) AS seq,
+            'change_counters'::regclass::oid AS epoch
+     FROM unnest($companyIds::uuid[]) id`,
+    {companyIds},
+  ),
+);
+
+export async function readHead({db}: Services, companyId: string): Promise<Head> {
+  const head = await findHead(db, companyId);
   return {seq: Number(head?.seq ?? 0), epoch: String(head?.epoch)};
 }
 
