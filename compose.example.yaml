@@ -2,7 +2,7 @@
 services:
   proxy:
     image: caddy:2
-    command: caddy reverse-proxy --from ${PUBLIC_URL} --to earshot:4000
+    configs: [{source: caddyfile, target: /etc/caddy/Caddyfile}]
     ports: ['80:80', '443:443']
     volumes: [certificates:/data]
     restart: unless-stopped
@@ -30,6 +30,21 @@ services:
       interval: 5s
     volumes: [database:/var/lib/postgresql/data]
     restart: unless-stopped
+
+configs:
+  # Caddy streams uploads and passes sockets as it is. The filter keeps signed URLs out of its log.
+  caddyfile:
+    content: |
+      {
+        log {
+          format filter {
+            request>uri regexp [?].* ""
+          }
+        }
+      }
+      ${PUBLIC_URL:?Add it to .env} {
+        reverse_proxy earshot:4000
+      }
 
 networks:
   default:
