@@ -7,7 +7,6 @@ import path from 'node:path';
 import type {TestProject} from 'vitest/node';
 
 import {spawnExpo} from '@earshot/dev/src/expoCli';
-import {projectPath} from '@earshot/dev/src/projectPath';
 import {listen} from '@earshot/server/src/listen';
 
 import buildDashboard from './dashboardSetup';
