@@ -5,6 +5,7 @@ import {App} from '@earshot/app/src/App';
 import {startRuntime} from '@earshot/app/src/runtime';
 
 import {createBrowserServices} from './src/browserServices';
+import {followBrowserFontSize} from './src/textSize';
 
 import './src/preview.css';
 
@@ -14,6 +15,8 @@ const serverUrl =
 if (!serverUrl) {
   throw new Error('Start the preview with `npm run dev`');
 }
+
+followBrowserFontSize();
 
 const runtime = startRuntime(createBrowserServices(serverUrl));
 

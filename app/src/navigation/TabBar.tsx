@@ -46,7 +46,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}>
+                compact>
                 {label}
               </Text>
               <UnreadBadge count={unread} style={[styles.unread, {borderColor: colors.ground}]} />

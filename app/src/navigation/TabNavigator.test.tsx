@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {phoneOf} from '../../testing/phone';
 import {workplaceOf} from '../../testing/realServer';
@@ -25,4 +26,13 @@ it('says when the phone is offline', async () => {
   phone.services.network.set({isConnected: false});
 
   expect(await screen.findByText(/You are offline/)).toBeOnTheScreen();
+});
+
+it('has a screen reader say that the phone is offline', async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const phone = await openApp();
+
+  phone.services.network.set({isConnected: false});
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringMatching(/offline/)));
 });

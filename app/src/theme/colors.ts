@@ -82,7 +82,7 @@ export const DARK: Colors = {
 
   lilacGround: '#1C1626',
   blueGround: '#15182B',
-  creamGround: '#211B12',
+  creamGround: '#191514',
   conversationTop: '#12161F',
   conversationBottom: '#171422',
   highlight: '#4A2039',

@@ -9,11 +9,10 @@ export const FONTS = {
 };
 
 /** How far text follows the phone's text size. */
-export const MAX_TEXT_SCALE = {
-  content: 2,
-  /** Titles start large, and whatever does not scroll must leave room for what does. */
-  fixed: 1.35,
-};
+export const MAX_TEXT_SCALE = {content: 2, compact: 1.4};
+
+/** Titles start large, and beyond this their words would no longer fit a line. */
+export const MAX_FONT_SIZE = 36;
 
 export const TYPE = StyleSheet.create({
   tabTitle: {fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5},

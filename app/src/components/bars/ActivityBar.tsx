@@ -30,10 +30,10 @@ export function ActivityBar({
       style={[styles.bar, {backgroundColor: useColors()[fill]}]}>
       {leading}
       <View style={styles.texts}>
-        <Text variant="secondary" weight="semibold" color="onFill" numberOfLines={1}>
+        <Text variant="secondary" weight="semibold" color="onFill" compact numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="onFill" numberOfLines={1}>
+        <Text variant="caption" color="onFill" compact numberOfLines={1}>
           {detail}
         </Text>
       </View>

@@ -27,10 +27,10 @@ export function LocationBar(): ReactNode {
     <View style={[styles.bar, {backgroundColor}]}>
       <Icon name="navigate" size={20} color="accent" />
       <View accessible role="status" style={styles.texts}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" compact numberOfLines={1}>
           {SHARING_TITLE}
         </Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" compact numberOfLines={1}>
           {untilWhen(own.expiresAt)}
         </Text>
       </View>
@@ -38,7 +38,7 @@ export function LocationBar(): ReactNode {
         aria-label="Stop sharing your location"
         onPress={() => attempt(location.stop())}
         style={styles.stop}>
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" compact>
           Stop
         </Text>
       </Tappable>

@@ -28,7 +28,7 @@ export function Segments<T>({options, value, onChange}: SegmentsProps<T>): React
             style={styles.target}>
             <View
               style={[styles.pill, {backgroundColor: isChosen ? colors.ink : colors.slateTint}]}>
-              <Text variant="label" color={isChosen ? 'ground' : 'ink'}>
+              <Text variant="label" color={isChosen ? 'ground' : 'ink'} compact>
                 {option.label}
               </Text>
             </View>

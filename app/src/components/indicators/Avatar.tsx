@@ -4,6 +4,7 @@ import {Image, StyleSheet, View} from 'react-native';
 import type {Tone} from '../../theme/colors';
 import {RADII, SIZES} from '../../theme/sizes';
 import {useColors} from '../../theme/useColors';
+import {Icon} from '../icons/Icon';
 import {Text} from '../text/Text';
 
 const AVATAR_TONES: Tone[] = ['accent', 'live', 'indigo', 'violet', 'teal'];
@@ -40,13 +41,17 @@ export function Avatar({
     <View
       aria-hidden
       style={[styles.circle, {width: size, height: size, backgroundColor: colors[`${tone}Tint`]}]}>
-      <Text
-        weight="semibold"
-        color={tone}
-        allowFontScaling={false}
-        style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
-        {initialsOf(name)}
-      </Text>
+      {name === '' ? (
+        <Icon name="person" size={size * 0.48} color={tone} />
+      ) : (
+        <Text
+          weight="semibold"
+          color={tone}
+          allowFontScaling={false}
+          style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
+          {initialsOf(name)}
+        </Text>
+      )}
       {photoUri && (
         <Image source={{uri: photoUri}} style={[StyleSheet.absoluteFill, styles.circle]} />
       )}

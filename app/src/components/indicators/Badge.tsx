@@ -17,7 +17,7 @@ export function Badge({label, tone = 'accent', icon}: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, {backgroundColor: useColors()[`${tone}Tint`]}]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="badge" color={tone} style={styles.label}>
+      <Text variant="badge" color={tone} compact style={styles.label}>
         {label}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export function UnreadBadge({count, isMuted, style}: UnreadBadgeProps): ReactNod
       role="img"
       aria-label={`${count} unread`}
       style={[styles.badge, {backgroundColor}, style]}>
-      <Text aria-hidden variant="badge" color="onFill" maxFontSizeMultiplier={1.4} centered>
+      <Text aria-hidden variant="badge" color="onFill" compact centered>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

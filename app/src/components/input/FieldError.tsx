@@ -25,6 +25,6 @@ export function FieldError({message}: FieldErrorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 6, marginTop: 8},
+  row: {flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 8},
   message: {flexShrink: 1},
 });

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RADII, SIZES} from '../../theme/sizes';
+import {MAX_TEXT_SCALE} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
 import {IconButton} from '../buttons/IconButton';
 import {Icon} from '../icons/Icon';
@@ -23,6 +24,7 @@ export function SearchField({placeholder, value, onChange}: SearchFieldProps): R
         aria-label={placeholder}
         placeholder={placeholder}
 
+        maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
         autoCorrect={false}
         enterKeyHint="search"
         value={value}

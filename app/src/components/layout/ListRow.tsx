@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {ColorName} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 import {Tappable, type TappableProps} from '../buttons/Tappable';
@@ -10,7 +11,7 @@ export interface ListRowProps extends TappableProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
-  /** How many lines the title and the subtitle may each take. 0 is any number. */
+  /** The most lines for the title and for the subtitle, doubled for large text. 0 is any number. */
   lines?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -27,15 +28,16 @@ export function ListRow({
   style,
   ...props
 }: ListRowProps): ReactNode {
+  const maxLines = useIsLargeText() ? 2 * lines : lines;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" color={titleColor} numberOfLines={lines}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={maxLines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="slate" numberOfLines={lines}>
+          <Text variant="secondary" color="slate" numberOfLines={maxLines}>
             {subtitle}
           </Text>
         ) : null}

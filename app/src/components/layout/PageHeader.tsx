@@ -19,11 +19,11 @@ export function PageHeader({title, subtitle, onTitlePress, actions}: PageHeaderP
   const {top} = useSafeAreaInsets();
   const titles = title !== undefined && (
     <>
-      <Text role="heading" variant="rowTitle" numberOfLines={1}>
+      <Text role="heading" variant="rowTitle" compact numberOfLines={1}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" color="slate" numberOfLines={1}>
+        <Text variant="caption" color="slate" compact numberOfLines={1}>
           {subtitle}
         </Text>
       ) : null}

@@ -27,7 +27,7 @@ export function TabPage({title, children}: TabPageProps): ReactNode {
           role="heading"
           variant="tabTitle"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
+
           style={styles.title}>
           {title}
         </Text>

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {RADII, SIZES} from '../../theme/sizes';
-import {MAX_TEXT_SCALE} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
 import {Tappable} from '../buttons/Tappable';
 import {Icon, type IconName} from '../icons/Icon';
@@ -29,17 +28,13 @@ export function Banner({icon, message, action}: BannerProps): ReactNode {
         variant="caption"
         weight="medium"
         color="waiting"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE.fixed}
+        compact
         style={styles.message}>
         {message}
       </Text>
       {action && (
         <Tappable role="link" onPress={action.onPress} style={styles.action}>
-          <Text
-            variant="label"
-            color="waiting"
-            maxFontSizeMultiplier={MAX_TEXT_SCALE.fixed}
-            style={styles.link}>
+          <Text variant="label" color="waiting" compact style={styles.link}>
             {action.label}
           </Text>
         </Tappable>

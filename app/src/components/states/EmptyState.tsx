@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import type {Tone} from '../../theme/colors';
 import {Button} from '../buttons/Button';
@@ -16,16 +16,20 @@ interface EmptyStateProps {
 
 export function EmptyState({icon, tone, message, action}: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.page}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.page}>
       <IconTile icon={icon} tone={tone} size={76} />
       <Text color="slate" centered>
         {message}
       </Text>
-      {action && <Button label={action.label} onPress={action.onPress} />}
-    </View>
+      {action && <Button label={action.label} onPress={action.onPress} style={styles.action} />}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  page: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18, padding: 40},
+  page: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18, padding: 32},
+  action: {minWidth: 160},
 });

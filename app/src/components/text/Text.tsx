@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps, StyleSheet} from 'react-native';
 
 import type {ColorName} from '../../theme/colors';
-import {FONTS, TYPE} from '../../theme/typography';
+import {FONTS, MAX_FONT_SIZE, MAX_TEXT_SCALE, TYPE} from '../../theme/typography';
 import {useColors} from '../../theme/useColors';
 
 export interface TextProps extends NativeTextProps {
@@ -10,6 +10,8 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
   weight?: keyof typeof FONTS;
   centered?: boolean;
+  /** Grows less with the phone's text size: for bars and tags, which must leave room for content. */
+  compact?: boolean;
 }
 
 export function Text({
@@ -17,13 +19,15 @@ export function Text({
   color = 'ink',
   weight,
   centered,
+  compact,
   style,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const maxScale = compact ? MAX_TEXT_SCALE.compact : MAX_TEXT_SCALE.content;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(maxScale, MAX_FONT_SIZE / TYPE[variant].fontSize)}
       {...props}
       style={[
         TYPE[variant],

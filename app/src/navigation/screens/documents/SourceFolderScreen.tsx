@@ -35,6 +35,9 @@ export function SourceFolderScreen({route, navigation}: ScreenProps<'SourceFolde
     navigation.popTo('Conversation', {conversationId}, {merge: true});
   }
 
+  const isEmpty = entries.length === 0;
+  const end = <FolderEnd sourceId={source.id} isEmpty={isEmpty} next={next} onRetry={loadMore} />;
+
   return (
     <StackPage
       title={(folder ?? source).name}
@@ -46,23 +49,20 @@ export function SourceFolderScreen({route, navigation}: ScreenProps<'SourceFolde
           onPress={() => setIsSigningOut(true)}
         />
       }>
-      <PageList
-        aria-label="Folders and files"
-        data={entries}
-        keyExtractor={entry => entry.id}
-        getItemType={entry => entry.type}
-        renderItem={({item}) => <EntryRow entry={item} onPress={() => open(item)} />}
-        onEndReached={() => next.phase === 'waiting' && loadMore()}
-        contentContainerStyle={{paddingBottom: bottom}}
-        ListFooterComponent={
-          <FolderEnd
-            sourceId={source.id}
-            isEmpty={entries.length === 0}
-            next={next}
-            onRetry={loadMore}
-          />
-        }
-      />
+      {isEmpty && next.phase !== 'waiting' ? (
+        end
+      ) : (
+        <PageList
+          aria-label="Folders and files"
+          data={entries}
+          keyExtractor={entry => entry.id}
+          getItemType={entry => entry.type}
+          renderItem={({item}) => <EntryRow entry={item} onPress={() => open(item)} />}
+          onEndReached={() => next.phase === 'waiting' && loadMore()}
+          contentContainerStyle={{paddingBottom: bottom}}
+          ListFooterComponent={end}
+        />
+      )}
       {picked && (
         <SendFileSheet
           conversationId={conversationId}

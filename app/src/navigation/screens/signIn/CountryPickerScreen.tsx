@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import {Icon} from '../../../components/icons/Icon';
 import {SearchField} from '../../../components/input/SearchField';
 import {ListRow} from '../../../components/layout/ListRow';
 import {PageHeader} from '../../../components/layout/PageHeader';
+import {PageList} from '../../../components/layout/PageList';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {Text} from '../../../components/text/Text';
 import {callingCodeOf, flagOf, searchCountries} from '../../../signIn/countries';
@@ -23,12 +23,10 @@ export function CountryPickerScreen({
     <View style={styles.page}>
       <PageHeader title="Choose your country" />
       <SearchField placeholder="Country or calling code" value={query} onChange={setQuery} />
-      <FlashList
+      <PageList
         data={searchCountries(query, chosen)}
         keyExtractor={country => country.code}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{disabled: true}}
+
         contentContainerStyle={{paddingBottom: bottom}}
         ListEmptyComponent={
           <EmptyState icon="earth" message="No country matches. Try its name in English." />
@@ -40,11 +38,17 @@ export function CountryPickerScreen({
             aria-checked={code === chosen}
             title={name}
             lines={2}
-            leading={<Text variant="pageTitle">{flagOf(code)}</Text>}
+            leading={
+              <Text variant="pageTitle" allowFontScaling={false}>
+                {flagOf(code)}
+              </Text>
+            }
             trailing={
               <>
                 {code === chosen && <Icon name="checkmark-circle" size={22} color="accent" />}
-                <Text color="slate">{callingCodeOf(code)}</Text>
+                <Text color="slate" compact>
+                  {callingCodeOf(code)}
+                </Text>
               </>
             }
             onPress={() => navigation.popTo('SignIn', {country: code})}

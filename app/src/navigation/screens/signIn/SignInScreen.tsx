@@ -46,8 +46,8 @@ export function SignInScreen({navigation, route}: SignedOutScreenProps<'SignIn'>
       footer={
         <>
           <Button label="Send code" busy={form.isSubmitting} onPress={form.submitForm} />
-          <Text variant="caption" color="slate" centered style={styles.hint}>
-            No invitation? Ask your company administrator.
+          <Text variant="caption" color="slate" centered compact style={styles.hint}>
+            No invitation? Ask your administrator.
           </Text>
         </>
       }>

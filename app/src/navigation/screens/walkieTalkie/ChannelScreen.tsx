@@ -1,12 +1,13 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {type ReactNode, useCallback} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {MemberChannel} from '@earshot/protocol';
 
 import {StackPage} from '../../../components/layout/StackPage';
 import {useSession} from '../../../contexts/SessionContext';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import {selectChannel} from '../../../redux/channelsSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {openChannelChanged} from '../../../redux/talkSlice';
@@ -23,7 +24,6 @@ import {TalkHint} from './components/TalkHint';
 import {useHistory} from './useHistory';
 import {keeping} from './words';
 
-const SHORT_PHONE_HEIGHT = 700;
 const SHORT_PHONE_TALK_BUTTON = 152;
 
 export function ChannelScreen({route}: ScreenProps<'Channel'>): ReactNode {
@@ -36,7 +36,7 @@ function OpenChannel({channel}: {channel: MemberChannel}): ReactNode {
   const navigation = useNavigation();
   const {store, walkieTalkie} = useSession();
   const title = useAppSelector(state => selectChannelTitle(state, channelId));
-  const isShort = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const isShort = useIsShortScreen();
   const {bottom} = useSafeAreaInsets();
   useHistory(channelId);
   useFocusEffect(
@@ -62,7 +62,7 @@ function OpenChannel({channel}: {channel: MemberChannel}): ReactNode {
       <AudienceCard channel={channel} isShort={isShort} />
       <FloorStatus channel={channel} isShort={isShort} />
       {/* Laid out from the foot, so that nothing that comes and goes above can move Talk. */}
-      <View style={[styles.controls, {paddingBottom: Math.max(bottom, isShort ? 8 : 24)}]}>
+      <View style={[styles.controls, {paddingBottom: bottom + 8}]}>
         <TalkButton
           channelId={channelId}
           size={isShort ? SHORT_PHONE_TALK_BUTTON : SIZES.talkButton}

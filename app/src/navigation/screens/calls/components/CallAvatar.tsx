@@ -8,11 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import {PersonAvatar} from '../../../../components/indicators/PersonAvatar';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
 
 const PULSE_MS = 900;
-const SHORT_SCREEN_HEIGHT = 700;
 /** Sets a dark avatar off from the dark ground. */
 const RIM = 4;
 const INNER_HALO = 1.32;
@@ -26,7 +26,7 @@ interface CallAvatarProps {
 export function CallAvatar({employeeId, isRinging}: CallAvatarProps): ReactNode {
   const backgroundColor = useColors().onFill;
   const {height} = useWindowDimensions();
-  const isShort = height < SHORT_SCREEN_HEIGHT;
+  const isShort = useIsShortScreen();
   const size = isShort ? 88 : 124;
   const frame = {width: size * OUTER_HALO, marginTop: isShort ? 0 : height * 0.06};
 

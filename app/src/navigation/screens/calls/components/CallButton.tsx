@@ -51,7 +51,7 @@ export function CallButton({
       <View style={[styles.circle, {backgroundColor}, look === 'hangUp' && styles.putDown]}>
         <Icon name={icon} size={30} color={ink} />
       </View>
-      <Text variant="secondary" color="onFill" centered maxFontSizeMultiplier={1.4}>
+      <Text variant="secondary" color="onFill" centered compact>
         {label}
       </Text>
     </Tappable>

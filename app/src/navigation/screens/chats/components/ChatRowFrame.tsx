@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Tappable} from '../../../../components/buttons/Tappable';
 import {Text} from '../../../../components/text/Text';
 import {type Time, timeOrDay} from '../../../../format/time';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useNow} from '../../../../hooks/useNow';
 import type {Chat} from '../../../../messenger/types';
 import {selectChatTitle} from '../../../../redux/chatsSlice';
@@ -22,15 +23,16 @@ interface ChatRowFrameProps {
 export function ChatRowFrame({chat, time, onPress, children}: ChatRowFrameProps): ReactNode {
   const now = useNow();
   const title = useAppSelector(state => selectChatTitle(state, chat.id));
+  const titleLines = useIsLargeText() ? 2 : 1;
   return (
     <Tappable onPress={onPress} style={styles.row}>
       <ChatAvatar chat={chat} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.title}>
+          <Text variant="rowTitle" numberOfLines={titleLines} style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="slate" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="slate" compact>
             {timeOrDay(time, now)}
           </Text>
         </View>

@@ -5,7 +5,7 @@ import ParsedText from 'react-native-parsed-text';
 import {useOpenLink} from '../../../../hooks/useOpenLink';
 import {selectMe} from '../../../../redux/accountSlice';
 import {useAppSelector} from '../../../../redux/hooks';
-import {TYPE} from '../../../../theme/typography';
+import {MAX_TEXT_SCALE, TYPE} from '../../../../theme/typography';
 import {useColors} from '../../../../theme/useColors';
 import {linkRulesFor} from '../links';
 
@@ -23,7 +23,7 @@ export function MessageText({text, isOwn, onLongPress}: MessageTextProps): React
   const rules = useMemo(() => linkRulesFor(text, country), [text, country]);
   return (
     <ParsedText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.content}
       style={[TYPE.body, {color: isOwn ? colors.onFill : colors.ink}]}
       parse={rules.map(({pattern, urlOf}) => ({
         pattern,

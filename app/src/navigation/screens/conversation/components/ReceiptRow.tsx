@@ -22,12 +22,7 @@ interface ReceiptRowProps {
 
 function Cell({text, color}: CellProps): ReactNode {
   return (
-    <Text
-      variant="label"
-      weight="regular"
-      color={color}
-      maxFontSizeMultiplier={1.3}
-      style={styles.cell}>
+    <Text variant="label" weight="regular" color={color} compact style={styles.cell}>
       {text}
     </Text>
   );
@@ -69,5 +64,5 @@ const styles = StyleSheet.create({
   headings: {flexDirection: 'row', justifyContent: 'flex-end', gap: 4},
   row: {flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 8},
   name: {flex: 1, marginLeft: 8},
-  cell: {minWidth: 68, textAlign: 'right'},
+  cell: {minWidth: 68, paddingLeft: 6, textAlign: 'right'},
 });

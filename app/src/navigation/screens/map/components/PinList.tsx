@@ -18,7 +18,7 @@ export function PinList({pins, bottomInset, onChoose}: PinsViewProps): ReactNode
         <PinRow
           pin={item}
           trailing={
-            <Text variant="caption" color="slate">
+            <Text variant="caption" color="slate" compact>
               {coordinates(item).replace(', ', '\n')}
             </Text>
           }

@@ -59,8 +59,10 @@ export function SharingCard({onStarted}: SharingCardProps): ReactNode {
     <Card style={[styles.card, {borderColor: useColors().divider}]}>
       <View style={styles.head}>
         <View style={styles.texts}>
-          <Text variant="rowTitle">Share my location</Text>
-          <Text variant="caption" color="slate">
+          <Text variant="rowTitle" compact>
+            Share my location
+          </Text>
+          <Text variant="caption" color="slate" compact>
             {status}
           </Text>
         </View>

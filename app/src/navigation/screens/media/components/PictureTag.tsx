@@ -15,7 +15,7 @@ export function PictureTag({icon, text}: PictureTagProps): ReactNode {
   return (
     <View style={[styles.tag, {backgroundColor: useColors().callBottom}]}>
       <Icon name={icon} size={14} color="onFill" />
-      <Text variant="badge" color="onFill" style={styles.text}>
+      <Text variant="badge" color="onFill" compact style={styles.text}>
         {text}
       </Text>
     </View>

@@ -40,14 +40,14 @@ export function RecordingBar({progress, isHeld, onCancel}: RecordingBarProps): R
           size={12}
           color={isCutOff ? 'slate' : 'danger'}
         />
-        <Text weight="semibold" style={styles.time}>
+        <Text weight="semibold" compact style={styles.time}>
           {stopwatch(elapsedMs)}
         </Text>
       </View>
       {isHeld ? (
         <View style={[styles.row, styles.hint]}>
           <Icon name="chevron-back" size={16} color="slate" />
-          <Text variant="secondary" color="slate" numberOfLines={1} style={styles.hintText}>
+          <Text variant="secondary" color="slate" compact numberOfLines={1} style={styles.hintText}>
             Slide to cancel
           </Text>
         </View>

@@ -23,10 +23,10 @@ export function ViewerHeader({message, file}: ViewerHeaderProps): ReactNode {
     <View style={styles.header}>
       <IconButton icon="close" label="Close" color="onFill" onPress={() => navigation.goBack()} />
       <View style={styles.titles}>
-        <Text role="heading" variant="rowTitle" color="onFill" numberOfLines={1}>
+        <Text role="heading" variant="rowTitle" color="onFill" compact numberOfLines={1}>
           {sender}
         </Text>
-        <Text variant="caption" color="onFill" numberOfLines={1}>
+        <Text variant="caption" color="onFill" compact numberOfLines={1}>
           {dayName(message.createdAt, clock.now())}, {timeOfDay(message.createdAt)}
         </Text>
       </View>

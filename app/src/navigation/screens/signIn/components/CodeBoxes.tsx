@@ -28,7 +28,7 @@ export function CodeBoxes({value, isLocked, onChange}: CodeBoxesProps): ReactNod
               {backgroundColor: colors.card, borderColor: colors.border},
               !isLocked && index === value.length && [styles.next, {borderColor: colors.accent}],
             ]}>
-            <Text variant="pageTitle" maxFontSizeMultiplier={1.5}>
+            <Text variant="pageTitle" compact>
               {value[index]}
             </Text>
           </View>

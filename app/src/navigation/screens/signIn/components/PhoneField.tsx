@@ -32,7 +32,7 @@ export function PhoneField({value, onChange, onPickCountry, ...props}: PhoneFiel
           aria-label={`Country, ${callingCode}`}
           onPress={onPickCountry}
           style={[styles.country, {backgroundColor: colors.card, borderColor: colors.border}]}>
-          <Text maxFontSizeMultiplier={1.3}>
+          <Text compact>
             {flagOf(value.country)} {callingCode}
           </Text>
           <Icon name="chevron-down" size={16} color="slate" />

@@ -40,7 +40,7 @@ export function AudienceCard({channel, isShort}: AudienceCardProps): ReactNode {
             </View>
           ))}
         </View>
-        <Text variant="secondary" color="slate" maxFontSizeMultiplier={1.5}>
+        <Text variant="secondary" color="slate" compact>
           {summary}
         </Text>
         <Icon name="chevron-forward" size={18} color="slate" />

@@ -9,6 +9,7 @@ import {Badge} from '../../../../components/indicators/Badge';
 import {Toggle} from '../../../../components/input/Toggle';
 import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useAppSelector} from '../../../../redux/hooks';
 import {selectIsListening} from '../../../../redux/listeningSlice';
 import {RADII} from '../../../../theme/sizes';
@@ -30,6 +31,7 @@ export function ChannelCard({channel}: ChannelCardProps): ReactNode {
   const line = useAppSelector(state => selectChannelLine(state, channel));
   const missed = useAppSelector(state => selectMissed(state, channelId));
   const isListening = useAppSelector(state => selectIsListening(state, channelId));
+  const isLargeText = useIsLargeText();
   const isLive = floor.speakerId !== null;
   const tone = isLive && floor.isEmergency ? 'danger' : 'live';
   const look = isLive
@@ -39,7 +41,7 @@ export function ChannelCard({channel}: ChannelCardProps): ReactNode {
   return (
     <View style={[styles.card, look]}>
       <Tappable onPress={() => navigation.navigate('Channel', {channelId})} style={styles.opener}>
-        <ChannelTile channel={channel} isListening={isListening} />
+        {!isLargeText && <ChannelTile channel={channel} isListening={isListening} />}
         <View style={styles.texts}>
           <View style={styles.lines}>
             <Text variant="rowTitle" numberOfLines={2}>
@@ -49,7 +51,7 @@ export function ChannelCard({channel}: ChannelCardProps): ReactNode {
               variant="secondary"
               weight={isLive ? 'semibold' : 'regular'}
               color={isLive ? tone : 'slate'}
-              numberOfLines={1}
+              numberOfLines={isLargeText ? 2 : 1}
               style={styles.sentence}>
               {line}
             </Text>

@@ -14,7 +14,9 @@ export function LeaveButton({onPress}: LeaveButtonProps): ReactNode {
   return (
     <Tappable accessibilityHint="Stops listening" onPress={onPress} style={styles.target}>
       <Card style={styles.pill}>
-        <Text variant="label">Leave</Text>
+        <Text variant="label" compact>
+          Leave
+        </Text>
       </Card>
     </Tappable>
   );

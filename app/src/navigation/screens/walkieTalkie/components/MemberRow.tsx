@@ -19,7 +19,7 @@ export function MemberRow({employeeId, status, color}: MemberRowProps): ReactNod
       subtitle={null}
       leading={<PersonAvatar employeeId={employeeId} size={40} />}
       trailing={
-        <Text variant="secondary" color={color} maxFontSizeMultiplier={1.4}>
+        <Text variant="secondary" color={color} compact>
           {status}
         </Text>
       }

@@ -29,7 +29,7 @@ export function RoundAction({label, icon, color, children, ...props}: RoundActio
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}>
+        compact>
         {label}
       </Text>
     </Tappable>

@@ -75,7 +75,7 @@ export function TalkButton({channelId, size}: TalkButtonProps): ReactNode {
               pressed && styles.pressed,
             ]}>
             <Icon name={icon} size={size * 0.29} color="onFill" />
-            <Text variant="rowTitle" color="onFill" maxFontSizeMultiplier={1.2}>
+            <Text variant="rowTitle" color="onFill" compact>
               {label}
             </Text>
           </View>

@@ -36,7 +36,7 @@ export function TalkHint({channelId, height}: TalkHintProps): ReactNode {
   return (
     <View style={[styles.line, {height}]}>
       {talk.phase === 'speaking' && (
-        <Text variant="secondary" color="slate">
+        <Text variant="secondary" color="slate" compact>
           Release to stop
         </Text>
       )}
