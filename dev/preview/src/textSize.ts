@@ -25,10 +25,9 @@ function propsOf(text: Element): TextProps {
 }
 
 function enlargedSize(text: Element, fontScale: number): Keyframe {
-  const {allowFontScaling, maxFontSizeMultiplier = Infinity} = propsOf(
-    text.closest(OUTER_TEXTS) ?? text,
-  );
-  const scale = allowFontScaling === false ? 1 : Math.min(fontScale, maxFontSizeMultiplier);
+  const {allowFontScaling, maxFontSizeMultiplier} = propsOf(text.closest(OUTER_TEXTS) ?? text);
+  const scale =
+    allowFontScaling === false ? 1 : Math.min(fontScale, maxFontSizeMultiplier ?? Infinity);
   const {fontSize, lineHeight} = getComputedStyle(text);
   return {
     fontSize: `calc(${fontSize} * ${scale})`,
