@@ -23,6 +23,7 @@ export class CallStream {
     private readonly socket: Socket,
     private readonly speaker: Speaker,
     private readonly onQueued: (samples: Samples, playedInMs: number) => void,
+    private readonly isHeld: () => boolean,
   ) {
     this.subscriptions = [
       socket.on('audio', frame => frame.streamId === streamId && this.play(frame)),
@@ -61,6 +62,11 @@ export class CallStream {
   }
 
   private play(frame: AudioFrame): void {
+    // The speaker is stopped during a hold, and would play these late.
+    if (this.isHeld()) {
+      this.stopPlayer();
+      return;
+    }
     if (frame.sequence === 0) {
       this.stopPlayer();
     }

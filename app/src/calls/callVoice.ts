@@ -63,15 +63,25 @@ export class CallVoice {
     this.releaseSession();
   }
 
+  private get isHeld(): boolean {
+    return selectCallMicrophone(this.core.store.getState()) === 'held';
+  }
+
   private connect(streamId: number): void {
     if (this.stream) {
       return;
     }
     const {socket, services} = this.core;
-    this.stream = new CallStream(streamId, socket, services.audio.speaker, (samples, inMs) => {
-      this.echoGuard.notePlaying(samples, inMs);
-      this.listener.onHeard(samples);
-    });
+    this.stream = new CallStream(
+      streamId,
+      socket,
+      services.audio.speaker,
+      (samples, inMs) => {
+        this.echoGuard.notePlaying(samples, inMs);
+        this.listener.onHeard(samples);
+      },
+      () => this.isHeld,
+    );
     // The other side plays once it has two frames, so starting with this one saves it a wait.
     if (this.latestFrame) {
       this.speak(this.latestFrame);
@@ -85,7 +95,7 @@ export class CallVoice {
 
   /** The system stops the recorder at an interruption, so it is opened afresh afterwards. */
   private settleMicrophone(): void {
-    if (this.isStopped || selectCallMicrophone(this.core.store.getState()) === 'held') {
+    if (this.isStopped || this.isHeld) {
       this.capture?.cancel();
       this.capture = null;
       return;

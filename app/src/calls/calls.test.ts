@@ -121,6 +121,23 @@ describe('talking', () => {
     expect(await hears(ben, ana)).toBe(true);
   });
 
+  it('keeps none of what was said during a cellular call', async () => {
+    const {ana, ben} = await anaTalkingToBen();
+
+    ana.services.audio.session.raise('interrupted');
+
+    expect(await hears(ana, ben)).toBe(false);
+  });
+
+  it('hears the other side again after a cellular call', async () => {
+    const {ana, ben} = await anaTalkingToBen();
+    ana.services.audio.session.raise('interrupted');
+
+    ana.services.audio.session.raise('interruptionEnded');
+
+    expect(await hears(ana, ben)).toBe(true);
+  });
+
   it('leaves the loudspeaker when a headset is unplugged', async () => {
     const {ana} = await anaTalkingToBen();
     ana.session.calls.setLoudspeaker(true);

@@ -3,6 +3,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {Waveform} from '../../../../components/indicators/Waveform';
 import {useSession} from '../../../../contexts/SessionContext';
+import {selectCallMicrophone} from '../../../../redux/callSlice';
 import {selectIsInFront} from '../../../../redux/connectionSlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import {levelOf} from '../../../../voice/samples';
@@ -19,7 +20,8 @@ export function PeerVoice({isAudible}: PeerVoiceProps): ReactNode {
   const {calls} = useSession();
   const [levels, setLevels] = useState(SILENCE);
   const isInFront = useAppSelector(selectIsInFront);
-  const moves = !useReducedMotion() && isInFront && isAudible;
+  const isHeld = useAppSelector(selectCallMicrophone) === 'held';
+  const moves = !useReducedMotion() && isInFront && isAudible && !isHeld;
 
   useEffect(() => {
     if (!moves) {
