@@ -30,7 +30,7 @@ export function startCallSound(core: CallCore, listener: VoiceListener): void {
   // As part of the call, so that it stays in the earpiece of a phone that is still at someone's ear.
   function playEnding({outcome}: EndedCall): void {
     if (selectCallMicrophone(store.getState()) !== 'held') {
-      playTone(audio, outcome === 'busy' ? 'callBusy' : 'callEnded', 'call');
+      playTone(audio, outcome === 'busy' ? 'callBusy' : 'callEnded', {use: 'call'});
     }
   }
 

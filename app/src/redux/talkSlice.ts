@@ -27,6 +27,7 @@ interface TalkState extends Playback {
   replayId: string | null;
   /** Emergencies and one-to-one calls that the person has yet to attend to, one for a channel. */
   alerts: TransmissionRef[];
+  isSirenSounding: boolean;
   /** The channel whose screen is on top. */
   openChannel: OpenChannel | null;
 }
@@ -37,6 +38,7 @@ const initialState: TalkState = {
   queuedIds: [],
   replayId: null,
   alerts: [],
+  isSirenSounding: false,
   openChannel: null,
 };
 
@@ -62,6 +64,9 @@ export const talkSlice = createSlice({
       }
     },
     alertDismissed: dropAlert,
+    sirenSounding(state, action: PayloadAction<boolean>) {
+      state.isSirenSounding = action.payload;
+    },
     openChannelChanged(state, action: PayloadAction<OpenChannel | null>) {
       state.openChannel = action.payload;
     },
@@ -76,6 +81,7 @@ export const talkSlice = createSlice({
     selectReplayId: state => state.replayId,
     /** Newest first. */
     selectTalkAlerts: state => state.alerts,
+    selectIsSirenSounding: state => state.isSirenSounding,
     selectOpenChannel: state => state.openChannel,
   },
 });
@@ -86,10 +92,12 @@ export const {
   openChannelChanged,
   playbackChanged,
   replayChanged,
+  sirenSounding,
   talkChanged,
 } = talkSlice.actions;
 
 export const {
+  selectIsSirenSounding,
   selectIsTransmitting,
   selectOpenChannel,
   selectPlaying,

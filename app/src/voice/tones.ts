@@ -27,9 +27,18 @@ const RINGBACK: Note[] = [[425, 1000], [REST, 3000]];
 
 export type Tone = keyof typeof TONES;
 
+interface ToneOptions {
+  use?: SessionUse;
+  onEnded?(): void;
+}
+
 /** Plays over whatever else is playing. */
-export function playTone(audio: AudioDevice, tone: Tone, use?: SessionUse): void {
-  const queue = openPlayback(audio, () => queue.close(), use);
+export function playTone(audio: AudioDevice, tone: Tone, {use, onEnded}: ToneOptions = {}): void {
+  function end(): void {
+    onEnded?.();
+    queue.close();
+  }
+  const queue = openPlayback(audio, end, use);
   queue.enqueue(synthesise(TONES[tone]));
 }
 

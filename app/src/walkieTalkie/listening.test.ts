@@ -147,12 +147,12 @@ describe('on several channels', () => {
     await settle();
     listen(ana, 4);
 
-    await transmitNumbered(safety.cleo, sequences(25, 100), true);
+    await transmitNumbered(safety.cleo, SECOND, true);
 
     await settle();
-    const framesUnderTheSiren = 20;
-    listen(ana, framesUnderTheSiren);
-    expect(listen(ana)).toEqual([...sequences(5, 120), ...FIRST.slice(4)]);
+    const framesOfTheSiren = 16;
+    listen(ana, framesOfTheSiren);
+    expect(listen(ana)).toEqual([...SECOND, ...FIRST.slice(4)]);
   });
 
   it('nothing plays into an open microphone', async () => {

@@ -1,7 +1,7 @@
 import {selectHasLiveCall} from '../redux/callSlice';
 import {selectIsRecordingVoiceNote} from '../redux/mediaSlice';
 import type {RootState} from '../redux/slices';
-import {type Playing, playbackChanged, selectTalk} from '../redux/talkSlice';
+import {type Playing, playbackChanged, selectIsSirenSounding, selectTalk} from '../redux/talkSlice';
 import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 import type {Clip} from './clip';
@@ -9,8 +9,13 @@ import type {Clip} from './clip';
 /** Further behind than this, a transmission is better found under Missed than heard as if live. */
 const MAX_WAITING = 10;
 
-function selectIsSpeaking(state: RootState): boolean {
-  return selectTalk(state).phase === 'speaking' || selectIsRecordingVoiceNote(state);
+/** An open microphone would pass a transmission on, and the siren would drown its first words. */
+function selectMustWait(state: RootState): boolean {
+  return (
+    selectTalk(state).phase === 'speaking' ||
+    selectIsRecordingVoiceNote(state) ||
+    selectIsSirenSounding(state)
+  );
 }
 
 /** Plays one transmission at a time: an emergency, then live talk as it came, then a replay. */
@@ -26,7 +31,7 @@ export class PlayQueue {
     const {services, store, onClose} = core;
     const dropAll = (): void => this.drop(() => true);
     onClose(dropAll);
-    onClose(watch(store, selectIsSpeaking, () => this.playNext()));
+    onClose(watch(store, selectMustWait, () => this.playNext()));
     onClose(watch(store, selectHasLiveCall, hasCall => hasCall && dropAll()));
     onClose(
       services.audio.session.subscribe(event => {
@@ -70,9 +75,8 @@ export class PlayQueue {
     this.playNext();
   }
 
-  /** Nothing plays while the person speaks, or the microphone would pass it on. */
   private mostUrgent(clips: Clip[]): Clip | undefined {
-    if (selectIsSpeaking(this.core.store.getState())) {
+    if (selectMustWait(this.core.store.getState())) {
       return undefined;
     }
     const live = clips.filter(clip => clip.about.isLive);

@@ -7,7 +7,7 @@ import {alertDismissed, alertRaised} from '../redux/talkSlice';
 import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 import {readRecord, writeRecord} from '../storage/records';
-import {giveCue} from './cues';
+import {giveCue, soundSiren} from './cues';
 import {selectAttendedChannelId} from './selectors';
 
 const RECORD_NAME = 'soundedEmergencies';
@@ -35,7 +35,7 @@ export async function startTalkAlerts(
     }
     soundedIds = [...soundedIds, alert.transmissionId].slice(-EMERGENCIES_REMEMBERED);
     core.inBackground(writeRecord(db, RECORD_NAME, soundedIds));
-    giveCue(core, 'emergency');
+    soundSiren(core);
     show(alert);
   }
 
