@@ -57,6 +57,8 @@ const config: ExpoConfig = {
     './plugins/withPermissions.ts',
     './plugins/withNotifee.ts',
     './plugins/withCallActivity.ts',
+    './plugins/withTidyShares.ts',
+    './plugins/withoutIosBackup.ts',
     ['expo-dev-client', {addGeneratedScheme: false}],
     ['expo-sqlite', {useSQLCipher: true}],
     ['react-native-maps', {androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY}],

@@ -1,3 +1,4 @@
+import {File} from 'expo-file-system';
 import {
   type SharePayload,
   clearSharedPayloads,
@@ -6,10 +7,15 @@ import {
 } from 'expo-sharing';
 import {Platform} from 'react-native';
 
+import {UNKNOWN_MIME} from '@earshot/protocol';
+
 import type {PickedFile} from '../media/types';
 import type {IncomingShare} from './types';
 
-const UNKNOWN_MIME = 'application/octet-stream';
+/** An Android app may name a whole family of types, such as `image/*`. */
+function exactMime(mime?: string | null): string {
+  return mime && !mime.includes('*') ? mime : UNKNOWN_MIME;
+}
 
 function isAndroidFile({value}: SharePayload): boolean {
   return value.startsWith('content://');
@@ -27,7 +33,7 @@ function filesOnIos(payloads: SharePayload[]): PickedFile[] {
     .map(({value, mimeType}) => ({
       uri: value,
       fileName: decodeURIComponent(value.slice(value.lastIndexOf('/') + 1)),
-      mime: mimeType ?? UNKNOWN_MIME,
+      mime: exactMime(mimeType),
     }));
 }
 
@@ -37,24 +43,29 @@ async function filesOnAndroid(payloads: SharePayload[]): Promise<PickedFile[]> {
   return resolved.filter(isAndroidFile).flatMap(({contentUri, originalName, contentMimeType}) => {
     // Java writes `file:/data/…`, with one slash.
     const uri = contentUri?.replace(/^file:\/+/, 'file:///');
-    return uri ? {uri, fileName: originalName ?? '', mime: contentMimeType ?? UNKNOWN_MIME} : [];
+    return uri ? {uri, fileName: originalName ?? '', mime: exactMime(contentMimeType)} : [];
   });
 }
 
 export const incomingShare: IncomingShare = {
-  waitingKey: () =>
-    getSharedPayloads()
-      .map(payload => payload.value)
-      .join() || null,
+  waitingKey() {
+    const values = getSharedPayloads().map(payload => payload.value);
+    return values.length > 0 ? JSON.stringify(values) : null;
+  },
 
   async read() {
     const payloads = getSharedPayloads();
+    const files = Platform.OS === 'ios' ? filesOnIos(payloads) : await filesOnAndroid(payloads);
+    // Android lists a file that it failed to copy, and iOS one that it has since cleared.
+    if (!files.every(({uri}) => new File(uri).exists)) {
+      throw new Error('A shared file is missing');
+    }
     return {
       text: payloads
         .filter(isWords)
         .map(payload => payload.value)
         .join('\n'),
-      files: Platform.OS === 'ios' ? filesOnIos(payloads) : await filesOnAndroid(payloads),
+      files,
     };
   },
 
