@@ -1,6 +1,7 @@
 import type {MediaKind} from '@earshot/protocol';
 
-import {sendFiles} from '../src/media/sendFiles';
+import {draftsOf} from '../src/media/drafts';
+import {sendDraft} from '../src/media/sendDraft';
 import type {ChatMessageOf, LocalState} from '../src/messenger/types';
 import {selectChat} from '../src/redux/chatsSlice';
 import type {FileState} from '../src/redux/mediaSlice';
@@ -19,8 +20,11 @@ export async function lastMessageOnce(phone: Phone, chatId: string, localState: 
 }
 
 export async function queueFile(phone: Phone, chatId: string, file: TestFile): Promise<void> {
-  phone.services.media.choose(file);
-  await sendFiles(phone.session, chatId, await phone.services.media.pickers.files());
+  const device = phone.services.media;
+  device.choose(file);
+  for (const draft of await draftsOf(device, await device.pickers.files())) {
+    await sendDraft(phone.session, chatId, draft);
+  }
 }
 
 export function untilAFileIs(phone: Phone, phase: FileState['phase']): Promise<void> {

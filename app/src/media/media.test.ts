@@ -41,6 +41,14 @@ describe('sending', () => {
     expect(filesOn(ben)).toEqual(['a door at 2048', 'a door at 2048 at 512']);
   });
 
+  it('sends a video without the place where it was taken', async () => {
+    const {ben, message} = await chatWith({...VIDEO, text: 'a lift #home'});
+
+    await ben.session.media.downloads.fetch(contentOf(message));
+
+    expect(filesOn(ben)).toEqual(['a lift _____']);
+  });
+
   it('keeps no working copies', async () => {
     const {ana} = await chatWith(PHOTO);
 

@@ -14,6 +14,7 @@ import type {
 } from '../../src/device/media/types';
 
 interface FakeFile {
+  /** A video's tags are its words that start with #. */
   text: string;
   /** For a file too large to spell out. */
   sizeBytes?: number;
@@ -21,6 +22,7 @@ interface FakeFile {
 }
 
 const keptUri = (path: KeptPath) => `kept:/${path}`;
+const blanked = (text: string) => '_'.repeat(text.length);
 
 /** A disk of short texts. Transfers go to the real server. */
 class FakeFiles implements Files {
@@ -40,11 +42,14 @@ class FakeFiles implements Files {
   sizeOf = async (uri: string) =>
     this.disk.get(uri)!.sizeBytes ?? Buffer.byteLength(this.read(uri));
   find = (path: KeptPath) => (this.disk.has(keptUri(path)) ? keptUri(path) : null);
-  keep = async (uri: string, path: KeptPath) =>
-    void this.disk.set(keptUri(path), this.disk.get(uri)!);
   discard = (uri: string) => void this.disk.delete(uri);
   open = async (uri: string) => void this.opened.push(this.read(uri));
   share = async (uri: string) => void this.shared.push(this.read(uri));
+
+  async keep(uri: string, path: KeptPath) {
+    this.disk.set(keptUri(path), {...this.disk.get(uri)!});
+    return keptUri(path);
+  }
 
   removeFolder(folder: string): void {
     [...this.disk.keys()]
@@ -134,7 +139,12 @@ export function createFakeMedia() {
     videos: {
       durationMsOf: async uri => files.disk.get(uri)!.durationMs ?? 0,
       posterOf: shrink,
-      Player: ({uri}) => createElement(View, {'aria-label': `Playing ${files.read(uri)}`}),
+      removeTags: uri =>
+        void (files.disk.get(uri)!.text = files.read(uri).replace(/#\S+/g, blanked)),
+      Player: ({uri, mustPause}) =>
+        createElement(View, {
+          'aria-label': `${mustPause ? 'Paused' : 'Playing'} ${files.read(uri)}`,
+        }),
     },
     eraseAll: async () => files.disk.clear(),
   } satisfies MediaDevice;

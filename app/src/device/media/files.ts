@@ -36,7 +36,11 @@ export const files: Files = {
     const places = roots().map(root => new File(root, MEDIA_FOLDER, ...path.split('/')));
     return places.find(file => file.exists)?.uri ?? null;
   },
-  keep: async (uri, path) => new File(uri).copy(newFile(Paths.document, path)),
+  async keep(uri, path) {
+    const kept = newFile(Paths.document, path);
+    await new File(uri).copy(kept);
+    return kept.uri;
+  },
   removeFolder: folder =>
     roots().forEach(root => remove(new Directory(root, MEDIA_FOLDER, folder))),
   discard(uri) {

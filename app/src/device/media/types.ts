@@ -30,8 +30,8 @@ export interface Files {
   sizeOf(uri: string): Promise<number>;
   /** Answers with the file's URI, if all of it is on the phone. */
   find(path: KeptPath): string | null;
-  /** Makes a copy that the system never clears. */
-  keep(uri: string, path: KeptPath): Promise<void>;
+  /** Makes a copy that the system never clears, and answers with its URI. */
+  keep(uri: string, path: KeptPath): Promise<string>;
   removeFolder(folder: string): void;
   /** Removes a picker's or the recorder's working copy. A file that is not ours is left alone. */
   discard(uri: string): void;
@@ -63,12 +63,16 @@ export interface Pictures {
 
 export interface VideoPlayerProps {
   uri: string;
+  /** The video pauses when this turns true, and waits to be started again. */
+  mustPause: boolean;
   onError(): void;
 }
 
 export interface Videos {
   durationMsOf(uri: string): Promise<number>;
   posterOf(uri: string, size: PictureSize): Promise<Picture>;
+  /** Blanks the place and the other tags of an MP4 or QuickTime file, in the file itself. */
+  removeTags(uri: string): void;
   /** Fills its parent and starts at once, with the system's controls. Needs a `playback` claim. */
   Player: ComponentType<VideoPlayerProps>;
 }

@@ -1,12 +1,13 @@
 import {useEventListener} from 'expo';
 import {type VideoPlayer, VideoView, createVideoPlayer, useVideoPlayer} from 'expo-video';
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {SECOND_MS} from '@earshot/protocol';
 
 import {saveJpeg} from './pictures';
 import type {VideoPlayerProps, Videos} from './types';
+import {removeTags} from './videoTags';
 
 /** Loads a video without playing it, which leaves the audio session alone. */
 async function withLoaded<T>(uri: string, read: (player: VideoPlayer) => Promise<T>): Promise<T> {
@@ -28,13 +29,18 @@ async function withLoaded<T>(uri: string, read: (player: VideoPlayer) => Promise
   }
 }
 
-function Player({uri, onError}: VideoPlayerProps): ReactNode {
+function Player({uri, mustPause, onError}: VideoPlayerProps): ReactNode {
   const player = useVideoPlayer(uri, created => {
     // The app's own audio session holds the focus.
     created.audioMixingMode = 'mixWithOthers';
     created.play();
   });
   useEventListener(player, 'statusChange', ({status}) => status === 'error' && onError());
+  useEffect(() => {
+    if (mustPause) {
+      player.pause();
+    }
+  }, [mustPause, player]);
   return <VideoView player={player} fullscreenOptions={{enable: false}} style={styles.video} />;
 }
 
@@ -48,6 +54,7 @@ export const videos: Videos = {
       }
       return saveJpeg(frame, size);
     }),
+  removeTags,
   Player,
 };
 

@@ -13,7 +13,11 @@ export function createBrowserFiles(kept: Map<string, string>): Files {
   return {
     sizeOf: async uri => (await blobAt(uri)).size,
     find: path => kept.get(path) ?? null,
-    keep: async (uri, path) => void kept.set(path, URL.createObjectURL(await blobAt(uri))),
+    async keep(uri, path) {
+      const keptUri = URL.createObjectURL(await blobAt(uri));
+      kept.set(path, keptUri);
+      return keptUri;
+    },
     removeFolder(folder) {
       [...kept.keys()].filter(path => path.startsWith(folder)).forEach(path => kept.delete(path));
     },

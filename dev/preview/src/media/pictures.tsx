@@ -26,7 +26,15 @@ export const pictures: Pictures = {
 export const videos: Videos = {
   durationMsOf: async uri => (await loadVideo(uri)).duration * SECOND_MS,
   posterOf: async (uri, size) => saveJpeg(await loadVideo(uri), size),
-  Player: ({uri, onError}) => (
-    <video src={uri} controls autoPlay onError={onError} style={{flex: 1, minHeight: 0}} />
+  removeTags: () => {},
+  Player: ({uri, mustPause, onError}) => (
+    <video
+      ref={video => (mustPause ? video?.pause() : undefined)}
+      src={uri}
+      controls
+      autoPlay
+      onError={onError}
+      style={{flex: 1, minHeight: 0}}
+    />
   ),
 };

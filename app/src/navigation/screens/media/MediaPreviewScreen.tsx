@@ -7,7 +7,7 @@ import {LeaveGuard} from '../../../components/sheets/LeaveGuard';
 import {useSession} from '../../../contexts/SessionContext';
 import {useAction} from '../../../hooks/useAction';
 import {type Draft, discardDraft} from '../../../media/drafts';
-import {sendDraft} from '../../../media/sendFiles';
+import {sendDraft} from '../../../media/sendDraft';
 import {selectChatTitle} from '../../../redux/chatsSlice';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../signedInStack';

@@ -14,6 +14,7 @@ import {renderApp} from '../../../../testing/renderApp';
 import {fillIn, press} from '../../../../testing/screenActions';
 import {selectEmployee} from '../../../redux/directorySlice';
 import {settingsChanged} from '../../../redux/settingsSlice';
+import {playbackChanged} from '../../../redux/talkSlice';
 
 const ALARM = {fileName: 'Alarm.m4a', mime: 'audio/mp4', text: 'a siren'};
 
@@ -132,6 +133,19 @@ describe('a received file', () => {
     await press('Share');
 
     await waitFor(() => expect(ana.services.media.files.shared).toEqual(['a lift']));
+  });
+
+  it('pauses in the viewer for a walkie-talkie transmission', async () => {
+    const {ana, ben, chatId} = await inChat();
+    await queueFile(ben, chatId, VIDEO);
+    await press('Play video');
+    const playing = {id: '1', channelId: '2', speakerId: idOf(ben), isEmergency: false};
+
+    ana.session.store.dispatch(
+      playbackChanged({playing: {...playing, isLive: true}, queuedIds: []}),
+    );
+
+    expect(await screen.findByLabelText('Paused a lift')).toBeOnTheScreen();
   });
 
   it('leaves the viewer when its message is deleted', async () => {

@@ -7,7 +7,7 @@ import {SECOND_MS} from '@earshot/protocol';
 import {Refused} from '../../../apis/failure';
 import {useSession} from '../../../contexts/SessionContext';
 import {useAttempt} from '../../../hooks/useAttempt';
-import {sendDraft} from '../../../media/sendFiles';
+import {sendDraft} from '../../../media/sendDraft';
 import {VoiceNote, type VoiceNoteProgress} from '../../../media/voiceNote';
 import {ensurePermission} from '../../../permissions/ensurePermission';
 

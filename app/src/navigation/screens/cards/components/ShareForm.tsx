@@ -7,7 +7,7 @@ import {useSession} from '../../../../contexts/SessionContext';
 import type {SharedContent} from '../../../../device/cards/types';
 import {useAction} from '../../../../hooks/useAction';
 import {draftsOf} from '../../../../media/drafts';
-import {sendDraft} from '../../../../media/sendFiles';
+import {sendDraft} from '../../../../media/sendDraft';
 import type {Destination} from '../../../../shareIn/destinations';
 import {joinParagraphs, sharedMessage} from '../../../../shareIn/sharedMessage';
 import {CommentBar} from './CommentBar';

@@ -1,8 +1,7 @@
 import {type MediaPayload, tidyFileName} from '@earshot/protocol';
 
-import type {PickedFile} from '../device/media/types';
 import type {Session} from '../session/openSession';
-import {type Draft, discardDraft, draftsOf, shrinkPhoto} from './drafts';
+import {type Draft, discardDraft, shrinkPhoto} from './drafts';
 import {contentOf, thumbnailOf} from './mediaFile';
 
 /** The files are kept before the message is queued, so the outbox finds them after a restart. */
@@ -12,7 +11,7 @@ async function queue(
   {kind, file, details, thumbnailUri}: Draft,
   body?: string,
 ): Promise<void> {
-  const {files} = services.media;
+  const {files, videos} = services.media;
   const id = services.random.uuid();
   const payload: MediaPayload = {
     ...details,
@@ -22,7 +21,10 @@ async function queue(
     hasThumbnail: thumbnailUri !== undefined,
   };
   try {
-    await files.keep(file.uri, contentOf({id, payload}).path);
+    const keptUri = await files.keep(file.uri, contentOf({id, payload}).path);
+    if (kind === 'video') {
+      videos.removeTags(keptUri);
+    }
     if (thumbnailUri) {
       await files.keep(thumbnailUri, thumbnailOf({id}).path);
     }
@@ -49,16 +51,4 @@ export async function sendDraft(
     await queue(session, conversationId, draft, body);
   }
   discardDraft(device, draft);
-}
-
-/** Sends each file as a message of its own, with the caption on the first. */
-export async function sendFiles(
-  session: Session,
-  conversationId: string,
-  files: PickedFile[],
-  caption?: string | null,
-): Promise<void> {
-  for (const [index, draft] of (await draftsOf(session.services.media, files)).entries()) {
-    await sendDraft(session, conversationId, draft, index === 0 ? caption : null);
-  }
 }
