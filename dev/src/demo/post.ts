@@ -47,12 +47,11 @@ export async function post(
   content: Content,
 ): Promise<Message> {
   const entry = {senderId, draft: newMessage.parse({...content, id: randomUUID(), conversationId})};
-  const outcomeOf = await services.db.transaction(transaction =>
+  const [outcome] = await services.db.transaction(transaction =>
     storeMessages(services, companyId, [entry], transaction),
   );
-  const outcome = outcomeOf(entry);
-  if (outcome.is === 'refused') {
-    throw outcome.refusal;
+  if (outcome?.is !== 'stored') {
+    throw new Error('A demo message was not stored', {cause: outcome});
   }
   return outcome.message;
 }

@@ -4,7 +4,8 @@ import {ensureDirectChat} from '../conversations/startConversation';
 import {afterCommit} from '../db/transaction';
 import {pushMessages} from '../push/sendPushes';
 import type {Services} from '../services';
-import {type Post, storeMessages} from './storeMessages';
+import type {Post} from './post';
+import {storeMessages} from './storeMessages';
 
 interface MissedCall {
   callId: string;
@@ -31,9 +32,8 @@ export async function postMissedCall(
       payload: {event: 'missed_call'},
     },
   };
-  const outcomeOf = await storeMessages(services, companyId, [post], transaction);
-  const outcome = outcomeOf(post);
-  if (outcome.is === 'stored') {
+  const [outcome] = await storeMessages(services, companyId, [post], transaction);
+  if (outcome?.is === 'stored') {
     const {memberIds, message} = outcome;
     afterCommit(transaction, () => {
       services.hub.toEmployees(companyId, memberIds, {type: 'message.new', data: message});

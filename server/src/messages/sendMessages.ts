@@ -4,7 +4,8 @@ import {pushMessages} from '../push/sendPushes';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {refuseEvent} from '../socket/refuseEvent';
-import {type Outcome, type Post, storeMessages} from './storeMessages';
+import type {Post} from './post';
+import {type Outcome, storeMessages} from './storeMessages';
 
 export interface SocketPost extends Post {
   connection: Connection;
@@ -28,12 +29,12 @@ async function remindMembers(
   hub.toEmployees(companyId, memberIds, {type: 'sync.needed', data: {}});
 }
 
-function answer(services: Services, companyId: string, post: SocketPost, outcome: Outcome): void {
+function answer(services: Services, companyId: string, outcome: Outcome<SocketPost>): void {
   if (outcome.is === 'refused') {
-    refusePost(services, post, outcome.refusal);
+    refusePost(services, outcome.post, outcome.refusal);
     return;
   }
-  const {connection} = post;
+  const {connection} = outcome.post;
   const data = outcome.message;
   connection.send({type: 'message.ack', data});
   if (outcome.is === 'stored') {
@@ -54,13 +55,13 @@ export async function sendMessages(
   companyId: string,
   posts: SocketPost[],
 ): Promise<void> {
-  const outcomeOf = await services.db.transaction(transaction =>
+  const outcomes = await services.db.transaction(transaction =>
     storeMessages(services, companyId, posts, transaction),
   );
-  for (const post of posts) {
-    answer(services, companyId, post, outcomeOf(post));
+  for (const outcome of outcomes) {
+    answer(services, companyId, outcome);
   }
-  const stored = posts.map(outcomeOf).filter(outcome => outcome.is === 'stored');
+  const stored = outcomes.filter(outcome => outcome.is === 'stored');
   pushMessages(
     services,
     stored.map(outcome => outcome.message),

@@ -1,6 +1,6 @@
 import type {Transaction} from 'sequelize';
 
-import type {FileFacts, Message, NewMessage, SystemPayload} from '@earshot/protocol';
+import type {FileFacts, Message} from '@earshot/protocol';
 
 import {linkAttachments} from '../attachments/linkAttachments';
 import {MEMBER_IDS} from '../conversations/access';
@@ -8,24 +8,16 @@ import {queryRows} from '../db/queryRows';
 import {Refusal, notFound} from '../refusal';
 import type {Services} from '../services';
 import {reserveSeqs} from '../sync/changeCounter';
-import {sealContent, toMessage} from './content';
+import {type StoredMessage, toMessage} from './content';
+import {insertMessages} from './insertMessages';
+import {type Post, composeMessage} from './post';
 
-interface SystemMessage extends Pick<NewMessage, 'id' | 'conversationId' | 'body'> {
-  kind: 'system';
-  payload: SystemPayload;
-  attachmentId?: null;
-}
+export type Outcome<P extends Post> =
+  | {is: 'stored'; post: P; message: Message; memberIds: string[]}
+  | {is: 'repeated'; post: P; message: Message}
+  | {is: 'refused'; post: P; refusal: Refusal};
 
-export interface Post {
-  senderId: string;
-  draft: NewMessage | SystemMessage;
-}
-
-export type Outcome =
-  | {is: 'stored'; message: Message; memberIds: string[]}
-  | {is: 'repeated'; message: Message}
-  | {is: 'refused'; refusal: Refusal};
-
+/** Each conversation's present members, by its id. */
 type Members = Map<string, string[]>;
 
 async function findMembers(
@@ -42,84 +34,71 @@ async function findMembers(
   return new Map(conversations.map(({id, memberIds}) => [id, memberIds]));
 }
 
-function isFromMember(members: Members, {senderId, draft}: Post): boolean {
+function isFromMember({senderId, draft}: Post, members: Members): boolean {
   return members.get(draft.conversationId)?.includes(senderId) ?? false;
 }
 
 function firstOfEachId(posts: Post[]): Post[] {
-  const seen = new Set<string>();
-  return posts.filter(({draft}) => !seen.has(draft.id) && seen.add(draft.id));
+  const firsts = new Map<string, Post>();
+  for (const post of posts) {
+    if (!firsts.has(post.draft.id)) {
+      firsts.set(post.draft.id, post);
+    }
+  }
+  return [...firsts.values()];
+}
+
+/** The stored messages that have these posts' ids, whoever sent them. */
+async function findStored(
+  {db}: Services,
+  posts: Post[],
+  transaction: Transaction,
+): Promise<Map<string, StoredMessage>> {
+  if (posts.length === 0) {
+    return new Map();
+  }
+  const ids = posts.map(post => post.draft.id);
+  const rows = await db.Message.findAll({where: {id: ids}, transaction});
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 /** A repeated id claims no file, or the file would be tied to the earlier message. */
-async function linkFiles(
+async function claimFiles(
   services: Services,
   posts: Post[],
   transaction: Transaction,
 ): Promise<Map<string, FileFacts>> {
-  const claims = posts.flatMap(({senderId, draft: {id, attachmentId}}) =>
-    attachmentId ? [{messageId: id, senderId, attachmentId}] : [],
+  const withFiles = posts.filter(post => post.draft.attachmentId);
+  const earlier = await findStored(services, withFiles, transaction);
+  const claims = withFiles.flatMap(({senderId, draft: {id, attachmentId}}) =>
+    attachmentId && !earlier.has(id) ? [{messageId: id, senderId, attachmentId}] : [],
   );
-  if (claims.length === 0) {
-    return new Map();
-  }
-  const where = {id: claims.map(claim => claim.messageId)};
-  const earlier = await services.db.Message.findAll({attributes: ['id'], where, transaction});
-  const fresh = claims.filter(claim => !earlier.some(({id}) => id === claim.messageId));
-  return linkAttachments(services, fresh, transaction);
+  return linkAttachments(services, claims, transaction);
 }
 
-function compose(
-  {senderId, draft}: Post,
-  seq: number,
-  createdAt: string,
-  file?: FileFacts,
-): Message {
-  return {
-    id: draft.id,
-    conversationId: draft.conversationId,
-    senderId,
-    seq,
-    kind: draft.kind,
-    body: draft.body ?? null,
-    payload: file ? {...draft.payload, ...file} : (draft.payload ?? null),
-    attachmentId: draft.attachmentId ?? null,
-    createdAt,
-    deletedAt: null,
-    tick: 'sent',
-  } as Message;
-}
-
-/** Answers with the ids that were new. */
-async function insertMessages(
-  {db}: Services,
-  key: Buffer,
-  messages: Message[],
+/** Leaves out any whose id is taken, or whose file cannot be claimed. */
+async function storeNew(
+  services: Services,
+  {key, firstSeq}: {key: Buffer; firstSeq: number},
+  posts: Post[],
   transaction: Transaction,
-): Promise<Set<string>> {
-  const rows = messages.map(message => ({
-    id: message.id,
-    conversation_id: message.conversationId,
-    sender_id: message.senderId,
-    seq: message.seq,
-    kind: message.kind,
-    content: `\\x${sealContent(key, message).toString('hex')}`,
-    attachment_id: message.attachmentId,
-    created_at: message.createdAt,
-    tick: message.tick,
-  }));
-  const inserted = await queryRows<{id: string}>(
-    db,
-    `INSERT INTO messages SELECT * FROM json_populate_recordset(NULL::messages, $rows)
-     ON CONFLICT (id) DO NOTHING RETURNING id`,
-    {rows: JSON.stringify(rows)},
-    transaction,
-  );
-  return new Set(inserted.map(({id}) => id));
+): Promise<Map<Post, Message>> {
+  const files = await claimFiles(services, posts, transaction);
+  const createdAt = new Date(services.clock.now()).toISOString();
+  const composed = new Map<Post, Message>();
+  for (const post of posts) {
+    const seq = firstSeq + composed.size;
+    const message = composeMessage(post, {seq, createdAt}, files.get(post.draft.id));
+    if (message) {
+      composed.set(post, message);
+    }
+  }
+  const newIds = await insertMessages(services, key, [...composed.values()], transaction);
+  return new Map([...composed].filter(([post]) => newIds.has(post.draft.id)));
 }
 
 function refusalOf(post: Post, members: Members): Refusal {
-  if (!isFromMember(members, post)) {
+  if (!isFromMember(post, members)) {
     return notFound('conversation');
   }
   return post.draft.attachmentId
@@ -128,46 +107,33 @@ function refusalOf(post: Post, members: Members): Refusal {
 }
 
 /**
- * Stores a batch of texts in three statements, whatever its size, and answers with a way to look
- * up what became of each. One that is refused or repeated takes nothing from the others.
+ * Answers with what became of each post, in order. One that is refused or repeated takes nothing
+ * from the others. A batch of new texts costs three statements, whatever its size.
  */
-export async function storeMessages(
+export async function storeMessages<P extends Post>(
   services: Services,
   companyId: string,
-  posts: Post[],
+  posts: P[],
   transaction: Transaction,
-): Promise<(post: Post) => Outcome> {
-  const {db, clock, keys} = services;
-  const key = await keys.forCompany(companyId, transaction);
+): Promise<Outcome<P>[]> {
+  const key = await services.keys.forCompany(companyId, transaction);
+  // This takes the company's lock, so the members cannot change before the commit.
   const firstSeq = await reserveSeqs(services, companyId, posts.length, transaction);
   const members = await findMembers(services, posts, transaction);
-  const allowed = firstOfEachId(posts.filter(post => isFromMember(members, post)));
-  const files = await linkFiles(services, allowed, transaction);
+  const allowed = firstOfEachId(posts.filter(post => isFromMember(post, members)));
+  const stored = await storeNew(services, {key, firstSeq}, allowed, transaction);
+  const leftOut = posts.filter(post => !stored.has(post));
+  const earlier = await findStored(services, leftOut, transaction);
 
-  const now = new Date(clock.now()).toISOString();
-  const composed = new Map(
-    allowed
-      .filter(({draft}) => !draft.attachmentId || files.has(draft.id))
-      .map((post, index) => [post, compose(post, firstSeq + index, now, files.get(post.draft.id))]),
-  );
-  const newIds = await insertMessages(services, key, [...composed.values()], transaction);
-
-  const storedAs = (post: Post): Message | undefined =>
-    newIds.has(post.draft.id) ? composed.get(post) : undefined;
-  const otherIds = posts.filter(post => !storedAs(post)).map(post => post.draft.id);
-  const earlier =
-    otherIds.length > 0 ? await db.Message.findAll({where: {id: otherIds}, transaction}) : [];
-
-  return post => {
-    const message = storedAs(post);
+  return posts.map(post => {
+    const message = stored.get(post);
     if (message) {
-      return {is: 'stored', message, memberIds: members.get(message.conversationId) ?? []};
+      return {is: 'stored', post, message, memberIds: members.get(message.conversationId) ?? []};
     }
-    const original = earlier.find(
-      row => row.id === post.draft.id && row.senderId === post.senderId,
-    );
-    return original
-      ? {is: 'repeated', message: toMessage(key, original, post.senderId)}
-      : {is: 'refused', refusal: refusalOf(post, members)};
-  };
+    const original = earlier.get(post.draft.id);
+    if (original?.senderId === post.senderId) {
+      return {is: 'repeated', post, message: toMessage(key, original, post.senderId)};
+    }
+    return {is: 'refused', post, refusal: refusalOf(post, members)};
+  });
 }
