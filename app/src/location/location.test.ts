@@ -77,9 +77,31 @@ describe('while sharing', () => {
 
     await expectOnServer([places.position]);
   });
+
+  it('shows its notice again after a reboot, before the app is opened', async () => {
+    const {phone, foreground, places} = await anaSharing();
+    await phone.kill();
+    foreground.set(false);
+    places.notice = null;
+
+    await startPhone(phone.services);
+
+    await waitFor(() => expect(places.notice?.title).toBe('Sharing your location'));
+  });
 });
 
 describe('sharing stops', () => {
+  it('after a reboot, if its notice cannot be seen', async () => {
+    const {phone, foreground, places, expectOnServer} = await anaSharing();
+    await phone.kill();
+    foreground.set(false);
+    jest.spyOn(places, 'showTracking').mockResolvedValue(false);
+
+    await startPhone(phone.services);
+
+    await expectOnServer([]);
+  });
+
   it('on time with no signal', async () => {
     const {clock, network, places} = await anaSharing(15 * MINUTE_MS);
     network.set({isConnected: false});

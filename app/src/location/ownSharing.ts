@@ -90,10 +90,21 @@ export class OwnSharing {
     const {sharing} = this;
     if (sharing.phase !== 'on') {
       await places.stopTracking();
-    } else if (!(await permissions.has('location'))) {
+    } else if (await permissions.has('location')) {
+      await this.trackVisibly(sharing.share);
+    } else {
       await this.stopInTurn();
-    } else if (selectIsInFront(this.core.store.getState())) {
-      await places.startTracking({title: SHARING_TITLE, body: untilWhen(sharing.share.expiresAt)});
+    }
+  }
+
+  /** A share that its owner could not see is ended. */
+  private async trackVisibly({expiresAt}: OwnShare): Promise<void> {
+    const {places} = this.core.services;
+    const notice = {title: SHARING_TITLE, body: untilWhen(expiresAt)};
+    if (selectIsInFront(this.core.store.getState())) {
+      await places.startTracking(notice);
+    } else if (!(await places.showTracking(notice))) {
+      await this.stopInTurn();
     }
   }
 

@@ -3,7 +3,7 @@ import {Pressable} from 'react-native';
 
 import type {Position} from '@earshot/protocol';
 
-import type {MapProps, PlacesDevice, Point} from '../../src/device/places/types';
+import type {MapProps, PlacesDevice, Point, TrackingNotice} from '../../src/device/places/types';
 
 function MarkerButtons({target, markers, onMoved}: MapProps) {
   useEffect(() => onMoved?.(target), [onMoved, target]);
@@ -16,14 +16,29 @@ class FakePlaces implements PlacesDevice {
   position: Position = {lat: 51.95, lng: 1.31, accuracyM: 8};
   switchedOn = true;
   isTracking = false;
+  /** What tells the phone's owner of the tracking. */
+  notice: TrackingNotice | null = null;
   MapView: PlacesDevice['MapView'] = MarkerButtons;
   private readonly listeners = new Set<(position: Position) => void>();
 
   isSwitchedOn = async () => this.switchedOn;
   locate = async () => this.position;
-  startTracking = async () => void (this.isTracking = true);
-  stopTracking = async () => void (this.isTracking = false);
   mapsUrlOf = ({lat, lng}: Point) => `geo:${lat},${lng}`;
+
+  async startTracking(notice: TrackingNotice) {
+    this.isTracking = true;
+    this.notice = notice;
+  }
+
+  async showTracking(notice: TrackingNotice) {
+    this.notice = notice;
+    return true;
+  }
+
+  async stopTracking() {
+    this.isTracking = false;
+    this.notice = null;
+  }
 
   onTracked(listener: (position: Position) => void) {
     this.listeners.add(listener);

@@ -10,6 +10,7 @@ import {defineTask} from 'expo-task-manager';
 
 import {type Position, SECOND_MS} from '@earshot/protocol';
 
+import {removeTrackingNotice, showTrackingNotice} from '../alerts/notifee/trackingNotice';
 import {clock} from '../clock';
 import type {PlacesDevice} from './types';
 
@@ -43,15 +44,15 @@ defineTask<{locations: LocationObject[]}>(TASK, async ({data, error}) => {
 
 export const tracking: Pick<
   PlacesDevice,
-  'locate' | 'startTracking' | 'stopTracking' | 'onTracked'
+  'locate' | 'startTracking' | 'showTracking' | 'stopTracking' | 'onTracked'
 > = {
   async locate() {
     const options = {accuracy: Accuracy.High, mayShowUserSettingsDialog: false};
     return positionOf(await getCurrentPositionAsync(options));
   },
 
-  startTracking: ({title, body}) =>
-    startLocationUpdatesAsync(TASK, {
+  async startTracking({title, body}) {
+    await startLocationUpdatesAsync(TASK, {
       accuracy: Accuracy.High,
       // The systems' distance filters would silence a phone that stands still.
       distanceInterval: 0,
@@ -61,12 +62,17 @@ export const tracking: Pick<
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {notificationTitle: title, notificationBody: body},
-    }),
+    });
+    await removeTrackingNotice();
+  },
+
+  showTracking: showTrackingNotice,
 
   async stopTracking() {
     if (await hasStartedLocationUpdatesAsync(TASK)) {
       await stopLocationUpdatesAsync(TASK);
     }
+    await removeTrackingNotice();
   },
 
   onTracked(listener) {

@@ -30,6 +30,11 @@ export interface MapProps {
   onMoved?(shown: Region): void;
 }
 
+export interface TrackingNotice {
+  title: string;
+  body: string;
+}
+
 export interface PlacesDevice {
   /** Whether location is switched on for the whole phone. */
   isSwitchedOn(): Promise<boolean>;
@@ -39,7 +44,9 @@ export interface PlacesDevice {
    * Has the system report positions, and show that it does, even once the app has been closed.
    * Android allows this only while the app is in front.
    */
-  startTracking(notice: {title: string; body: string}): Promise<void>;
+  startTracking(notice: TrackingNotice): Promise<void>;
+  /** Shows tracking that the system has resumed with no screen. False if it cannot be seen. */
+  showTracking(notice: TrackingNotice): Promise<boolean>;
   stopTracking(): Promise<void>;
   onTracked(listener: (position: Position) => void): Cancel;
   /** The address that shows a point in the phone's own maps app. */
