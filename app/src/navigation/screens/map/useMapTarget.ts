@@ -14,9 +14,11 @@ export function useMapTarget(pins: Pin[], focus?: MapFocus): [Region, (target: R
   const frame = (): Region => regionAround(focused ? [focused] : pins);
   const [target, setTarget] = useState(frame);
 
-  // Again when the live pins first arrive. Not when one moves, which would pull at a finger's pan.
+  // Again as the live pins and the sent ones arrive, in either order. Not when a pin moves, which
+  // would pull at a finger's pan.
+  const hasSentPins = pins.some(pin => pin.conversationId !== null);
   const reframe = useEffectEvent(() => setTarget(frame()));
-  useEffect(() => reframe(), [focus, focused?.id, phase]);
+  useEffect(() => reframe(), [focus, focused?.id, phase, hasSentPins]);
 
   return [target, setTarget];
 }

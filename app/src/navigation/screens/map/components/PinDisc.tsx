@@ -3,10 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {Icon, type IconName} from '../../../../components/icons/Icon';
 import {Text} from '../../../../components/text/Text';
+import {PIN_SIZE} from '../../../../location/pinLabels';
 import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
-
-export const PIN_SIZE = 48;
 
 interface PinDiscProps {
   /** Either an icon or a count. */

@@ -3,12 +3,13 @@ import {StyleSheet, View} from 'react-native';
 
 import {Avatar} from '../../../../components/indicators/Avatar';
 import {PersonAvatar} from '../../../../components/indicators/PersonAvatar';
+import {PIN_SIZE} from '../../../../location/pinLabels';
 import type {Pin} from '../../../../location/pins';
 import {selectEmployeeName} from '../../../../redux/directorySlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
-import {PIN_SIZE, PinDisc} from './PinDisc';
+import {PinDisc} from './PinDisc';
 
 const RING = 3;
 

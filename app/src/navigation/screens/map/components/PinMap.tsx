@@ -5,9 +5,11 @@ import {IconButton} from '../../../../components/buttons/IconButton';
 import {ListSheet} from '../../../../components/sheets/ListSheet';
 import type {MapMarker, MapProps} from '../../../../device/places/types';
 import {firstName} from '../../../../format/people';
+import {timeAgo} from '../../../../format/time';
 import {useNow} from '../../../../hooks/useNow';
+import {roomForLabels} from '../../../../location/pinLabels';
 import {type Pin, pinAge} from '../../../../location/pins';
-import {type Cluster, clustersOf, regionAround} from '../../../../location/regions';
+import {type Cluster, clustersOf, offsetOnScreen, regionAround} from '../../../../location/regions';
 import {FLOATING_SHADOW, RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
 import {byName} from '../byName';
@@ -15,6 +17,7 @@ import type {MapFocus} from '../mapFocus';
 import {useMapTarget} from '../useMapTarget';
 import {usePinName} from '../usePinName';
 import {PinDisc} from './PinDisc';
+import {PinFace} from './PinFace';
 import {PinMarker} from './PinMarker';
 import {PinRow} from './PinRow';
 
@@ -32,13 +35,16 @@ interface PinMapProps extends PinsViewProps {
 }
 
 export function PinMap({MapView, pins, focus, bottomInset, onChoose}: PinMapProps): ReactNode {
-  const {width} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
   const backgroundColor = useColors().card;
   const nameOf = usePinName();
   const now = useNow();
   const [target, setTarget] = useMapTarget(pins, focus);
   const [shown, setShown] = useState(target);
   const [listed, setListed] = useState<Pin[] | null>(null);
+  const clusters = clustersOf(pins, shown, width);
+  const spots = clusters.map(([pin]) => offsetOnScreen(pin, shown, width));
+  const hasRoomForLabel = roomForLabels(spots, fontScale);
 
   /** Zooms in on a cluster, or lists it if that would not part it. */
   function openCluster(cluster: Pin[]): void {
@@ -56,7 +62,7 @@ export function PinMap({MapView, pins, focus, bottomInset, onChoose}: PinMapProp
     onChoose(pin);
   }
 
-  function markerOf(cluster: Cluster<Pin>): MapMarker {
+  function markerOf(cluster: Cluster<Pin>, index: number): MapMarker {
     const [pin] = cluster;
     if (cluster.length > 1) {
       return {
@@ -67,10 +73,11 @@ export function PinMap({MapView, pins, focus, bottomInset, onChoose}: PinMapProp
         onPress: () => openCluster(cluster),
       };
     }
+    const lines = pin.isStale ? ['Last seen', timeAgo(pin.at, now)] : [firstName(nameOf(pin))];
     return {
       ...pin,
       label: `${nameOf(pin)}, ${pinAge(pin, now)}`,
-      view: <PinMarker pin={pin} label={pin.isStale ? pinAge(pin, now) : firstName(nameOf(pin))} />,
+      view: hasRoomForLabel[index] ? <PinMarker pin={pin} lines={lines} /> : <PinFace pin={pin} />,
       onPress: () => onChoose(pin),
     };
   }
@@ -79,7 +86,7 @@ export function PinMap({MapView, pins, focus, bottomInset, onChoose}: PinMapProp
     <>
       <MapView
         target={target}
-        markers={clustersOf(pins, shown, width).map(markerOf)}
+        markers={clusters.map(markerOf)}
         bottomInset={bottomInset}
         onMoved={setShown}
       />

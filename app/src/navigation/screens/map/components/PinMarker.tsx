@@ -1,41 +1,48 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import {Text} from '../../../../components/text/Text';
+import {LABEL} from '../../../../location/pinLabels';
 import type {Pin} from '../../../../location/pins';
-import {RADII} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
 import {PinFace} from './PinFace';
 
-const LABEL_HEIGHT = 26;
-const LABEL_GAP = 3;
+const ONE_LINE_HEIGHT = 26;
 
 interface PinMarkerProps {
   pin: Pin;
-  label: string;
+  /** One or two. */
+  lines: string[];
 }
 
-export function PinMarker({pin, label}: PinMarkerProps): ReactNode {
+export function PinMarker({pin, lines}: PinMarkerProps): ReactNode {
+  const backgroundColor = useColors().card;
+  const scale = Math.min(useWindowDimensions().fontScale, LABEL.maxScale);
+  const height = (lines.length > 1 ? LABEL.height : ONE_LINE_HEIGHT) * scale;
+
   return (
-    <View style={styles.marker}>
+    // As much room above as the label takes below, so that the face is centred on the position.
+    <View style={[styles.marker, {paddingTop: height + LABEL.gap}]}>
       <PinFace pin={pin} />
-      <View style={[styles.label, {backgroundColor: useColors().card}]}>
-        <Text variant="caption" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {label}
-        </Text>
+      <View style={[styles.label, {backgroundColor, height, maxWidth: LABEL.width * scale}]}>
+        {lines.map(line => (
+          <Text
+            key={line}
+            variant="caption"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={LABEL.maxScale}
+            style={styles.line}>
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // As much room above as the label takes below, so that the face is centred on the position.
-  marker: {alignItems: 'center', gap: LABEL_GAP, paddingTop: LABEL_HEIGHT + LABEL_GAP},
-  label: {
-    height: LABEL_HEIGHT,
-    maxWidth: 200,
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-    paddingHorizontal: 10,
-  },
+  marker: {alignItems: 'center', gap: LABEL.gap},
+  label: {justifyContent: 'center', borderRadius: ONE_LINE_HEIGHT / 2, paddingHorizontal: 7},
+  line: {textAlign: 'center'},
 });
