@@ -2,7 +2,7 @@ import {createFakeCards} from '../../testing/fakes/cards';
 import {BLANK_CONTACT, contactErrors, toContact} from './contactForm';
 import {withStart} from './meetingForm';
 import {saveContact} from './saveContact';
-import {saveMeeting} from './saveMeeting';
+import {isMeetingSaved, saveMeeting} from './saveMeeting';
 
 const BRIEFING = {
   title: 'Briefing',
@@ -41,6 +41,15 @@ describe('a meeting', () => {
     const device = {...createFakeCards(), openCalendar: async () => null};
 
     await expect(saveMeeting(device, BRIEFING)).rejects.toThrow('no_calendar');
+  });
+
+  it('does not have the calendar searched for centuries just by being shown', async () => {
+    const device = {...createFakeCards(), openCalendar: jest.fn()};
+    const endless = {...BRIEFING, endsAt: '9999-12-31T00:00:00Z'};
+
+    await isMeetingSaved(device, endless, Date.parse(BRIEFING.startsAt));
+
+    expect(device.openCalendar).not.toHaveBeenCalled();
   });
 
   it('keeps its length when its start is moved', () => {

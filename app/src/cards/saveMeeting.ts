@@ -1,5 +1,5 @@
 import {Mutex} from 'async-mutex';
-import {isSameMinute} from 'date-fns';
+import {differenceInYears, isSameMinute} from 'date-fns';
 
 import type {MeetingPayload} from '@earshot/protocol';
 
@@ -10,6 +10,9 @@ const NO_CALENDAR = {
   code: 'no_calendar',
   message: 'This phone has no calendar to add to. Set one up in its Calendar app.',
 };
+
+/** Android works out every repeating event up to the date that it is asked about. */
+const MAX_YEARS_LOOKED_AT_UNASKED = 10;
 
 /** Keeps a second tap from looking before the first has added. */
 const turns = new Mutex();
@@ -38,7 +41,15 @@ async function holds(
 export async function isMeetingSaved(
   device: CardsDevice,
   meeting: MeetingPayload,
+  now: number,
 ): Promise<boolean> {
+  const yearsAway = Math.max(
+    differenceInYears(now, meeting.startsAt),
+    differenceInYears(meeting.endsAt, now),
+  );
+  if (yearsAway >= MAX_YEARS_LOOKED_AT_UNASKED) {
+    return false;
+  }
   const calendar = await device.openCalendar();
   return calendar !== null && holds(calendar, eventOf(meeting));
 }

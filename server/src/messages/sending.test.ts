@@ -91,6 +91,7 @@ describe('a message', () => {
     ['poses as the system', {kind: 'system', body: 'Missed call'}],
     ['is blank', {kind: 'text', body: ' \n'}],
     ['links to a script', {kind: 'link', payload: {url: 'javascript:alert(1)'}}],
+    ['is a card with no payload', {kind: 'meeting'}],
     ['is a photo with no file', {kind: 'image'}],
   ])('is refused if it %s', async (_, content) => {
     const {ana, chat} = await chatOf(server, 2);

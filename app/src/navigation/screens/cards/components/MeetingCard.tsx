@@ -14,7 +14,8 @@ export function MeetingCard({
   onLongPress,
 }: CardProps<'meeting'>): ReactNode {
   const {cards} = useServices();
-  const details = [meetingTimes(meeting, useNow()), meeting.place];
+  const now = useNow();
+  const details = [meetingTimes(meeting, now), meeting.place];
 
   return (
     <CardFace icon="calendar" tone="accent" title={meeting.title} details={details} isOwn={isOwn}>
@@ -25,7 +26,7 @@ export function MeetingCard({
         label="Add to calendar"
         savedLabel="In your calendar"
         permission="calendar"
-        isSaved={() => isMeetingSaved(cards, meeting)}
+        isSaved={() => isMeetingSaved(cards, meeting, now)}
         save={() => saveMeeting(cards, meeting)}
         onLongPress={onLongPress}
       />

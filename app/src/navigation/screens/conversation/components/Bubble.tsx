@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 
 import {Text} from '../../../../components/text/Text';
+import {useServices} from '../../../../contexts/RuntimeContext';
 import type {ChatMessage} from '../../../../messenger/types';
 import {selectEmployeeName} from '../../../../redux/directorySlice';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -10,6 +12,7 @@ import {useColors} from '../../../../theme/useColors';
 import {MessageContent} from './MessageContent';
 import {MessageText} from './MessageText';
 import {Stamp} from './Stamp';
+import {UnshownContent} from './UnshownContent';
 
 export interface BubbleProps {
   message: ChatMessage;
@@ -21,6 +24,7 @@ export interface BubbleProps {
 
 export function Bubble({message, isOwn, isGroup, startsRun, onHold}: BubbleProps): ReactNode {
   const colors = useColors();
+  const {crashReports} = useServices();
   const sender = useAppSelector(state => selectEmployeeName(state, message.senderId));
   const showsSender = isGroup && !isOwn && startsRun;
   const isPicture = message.kind === 'image' || message.kind === 'video';
@@ -46,12 +50,13 @@ export function Bubble({message, isOwn, isGroup, startsRun, onHold}: BubbleProps
       )}
       <View style={isPicture && [styles.picture, showsSender && styles.pictureUnderName]}>
         {/* The key keeps one message's playback or download out of the next to reuse this row. */}
-        <MessageContent
+        <ErrorBoundary
           key={message.id}
-          message={message}
-          isOwn={isOwn}
-          onLongPress={onLongPress}
-        />
+          resetKeys={[message.deletedAt]}
+          fallback={<UnshownContent isOwn={isOwn} />}
+          onError={error => crashReports.report(error)}>
+          <MessageContent message={message} isOwn={isOwn} onLongPress={onLongPress} />
+        </ErrorBoundary>
       </View>
       {message.body ? <MessageText text={message.body} isOwn={isOwn} onLongPress={onHold} /> : null}
       <Stamp message={message} isFilled={isFilled} isGroup={isGroup} onActivate={onLongPress} />
