@@ -5,7 +5,6 @@ import {DAY_MS, FILE_TOO_LARGE, MAX_THUMBNAIL_BYTES} from '@earshot/protocol';
 import {queryRows} from '../db/queryRows';
 import {Refusal, notFound} from '../refusal';
 import type {Services} from '../services';
-import type {AttachmentRow} from './models';
 import {type SealedFile, checkDeclaredSize, writeSealed} from './sealedFiles';
 import type {Bytes} from './segments';
 import type {FileAddress} from './signedUrls';
@@ -16,13 +15,15 @@ interface Upload {
   lengthBytes?: number;
 }
 
+type Announced = Pick<SealedFile, 'companyId' | 'sizeBytes'>;
+
 /** A part is written once, and never after the attachment was sent. */
 const TAKE_FILE = {
   content: 'SET storage_key = $storageKey WHERE storage_key IS NULL',
   thumbnail: 'SET thumb_key = $storageKey, thumb_bytes = $sizeBytes WHERE thumb_key IS NULL',
 };
 
-function contentSize(attachment: AttachmentRow, {lengthBytes}: Upload): number {
+function contentSize(attachment: Announced, {lengthBytes}: Upload): number {
   checkDeclaredSize(lengthBytes ?? attachment.sizeBytes, attachment.sizeBytes);
   return attachment.sizeBytes;
 }
@@ -35,6 +36,28 @@ function thumbnailSize({lengthBytes}: Upload): number {
     throw new Refusal(413, FILE_TOO_LARGE.code, 'Thumbnails are limited to 256 KB');
   }
   return lengthBytes;
+}
+
+/**
+ * Finds the attachment and lists the key as stray, in one trip. This commit does not wait for the
+ * disk: PostgreSQL flushes it within a second, and in any case before the one that takes the file.
+ */
+async function reserve({db, clock}: Services, id: string, storageKey: string): Promise<Announced> {
+  const [attachment] = await queryRows<Announced>(
+    db,
+    `WITH found AS (SELECT company_id, size_bytes FROM attachments WHERE id = $id),
+     listed AS (
+       INSERT INTO stray_files (storage_key, remove_at) SELECT $storageKey, $removeAt FROM found
+     )
+     SELECT company_id AS "companyId", size_bytes AS "sizeBytes",
+       set_config('synchronous_commit', 'off', true)
+     FROM found`,
+    {id, storageKey, removeAt: new Date(clock.now() + DAY_MS)},
+  );
+  if (!attachment) {
+    throw notFound('attachment');
+  }
+  return attachment;
 }
 
 async function attach({db}: Services, {id, part}: FileAddress, file: SealedFile): Promise<void> {
@@ -61,18 +84,12 @@ export async function receiveFile(
   upload: Upload,
 ): Promise<void> {
   const {db, clock} = services;
-  const attachment = await db.Attachment.findByPk(address.id);
-  if (!attachment) {
-    throw notFound('attachment');
-  }
-  const file: SealedFile = {
-    companyId: attachment.companyId,
-    storageKey: randomUUID(),
-    sizeBytes: address.part === 'content' ? contentSize(attachment, upload) : thumbnailSize(upload),
-  };
-  const {storageKey} = file;
-  await db.StrayFile.create({storageKey, removeAt: new Date(clock.now() + DAY_MS)});
+  const storageKey = randomUUID();
+  const attachment = await reserve(services, address.id, storageKey);
   try {
+    const sizeBytes =
+      address.part === 'content' ? contentSize(attachment, upload) : thumbnailSize(upload);
+    const file: SealedFile = {companyId: attachment.companyId, storageKey, sizeBytes};
     await writeSealed(services, file, upload.content);
     await attach(services, address, file);
   } catch (error) {
