@@ -7,6 +7,7 @@ import {
 } from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
+import {groupRead} from '../db/groupRead';
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
 
@@ -45,20 +46,26 @@ const FREE_FLOORS = `UPDATE floors f
     is_emergency = NULL, expires_at = $now
   FROM channels c WHERE c.id = f.channel_id AND ${COMMIT_WITHOUT_FLUSH}`;
 
+/** By `<channel id>:<employee id>`. */
+const findMembersFloor = groupRead((db, pairs) =>
+  queryRows<VersionedFloor & {id: string}>(
+    db,
+    `SELECT pair AS id, ${FLOOR_JSON} AS floor, f.version::float8
+     FROM unnest($pairs::text[]) pair
+     JOIN current_channel_members m ON m.channel_id = split_part(pair, ':', 1)::uuid
+       AND m.employee_id = split_part(pair, ':', 2)::uuid
+     JOIN floors f USING (channel_id)`,
+    {pairs},
+  ),
+);
+
 /** Answers null unless the caller is a member. */
 export async function findFloor(
   {db}: Services,
   {employeeId}: Caller,
   channelId: string,
 ): Promise<VersionedFloor | null> {
-  const [row] = await queryRows<VersionedFloor>(
-    db,
-    `SELECT ${FLOOR_JSON} AS floor, f.version::float8
-     FROM floors f JOIN current_channel_members m USING (channel_id)
-     WHERE f.channel_id = $channelId AND m.employee_id = $employeeId`,
-    {channelId, employeeId},
-  );
-  return row ?? null;
+  return (await findMembersFloor(db, `${channelId}:${employeeId}`)) ?? null;
 }
 
 /**

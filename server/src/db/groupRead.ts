@@ -9,7 +9,7 @@ interface Question<Row> {
 /**
  * Makes a look-up by id that shares one query with the others that are waiting, for what every
  * phone asks as a whole site reconnects. Nothing is cached: the query starts after the call.
- * An id that breaks the query fails everyone in it, so pass only ids that the server has made.
+ * An id that breaks the query fails everyone in it, so pass only ids that have been parsed.
  */
 export function groupRead<Row extends {id: string}>(
   read: (db: Db, ids: string[]) => Promise<Row[]>,

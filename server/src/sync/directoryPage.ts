@@ -3,6 +3,7 @@ import type {Attributes} from 'sequelize';
 import type {DirectoryChanges, DirectoryEmployee, DirectoryPage} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
+import {groupRead} from '../db/groupRead';
 import {queryRows} from '../db/queryRows';
 import type {EmployeeRow} from '../employees/models';
 import {toEmployee} from '../employees/toEmployee';
@@ -47,6 +48,18 @@ export async function directoryChangesBetween(
   };
 }
 
+const findLastChange = groupRead((db, companyIds) =>
+  queryRows<{id: string; seq: number}>(
+    db,
+    `SELECT company.id, greatest(
+       (SELECT max(directory_seq) FROM employees WHERE company_id = company.id),
+       (SELECT max(changed_seq) FROM conversations
+        WHERE company_id = company.id AND kind = 'business_group'))::float8 AS seq
+     FROM unnest($companyIds::uuid[]) company (id)`,
+    {companyIds},
+  ),
+);
+
 export async function directoryPage(
   services: Services,
   {companyId}: Caller,
@@ -54,6 +67,10 @@ export async function directoryPage(
 ): Promise<DirectoryPage> {
   const head = await readHead(services, companyId);
   const after = cursor ? readDirectoryCursor(cursor, head) : BEFORE_EVERY_CHANGE;
+  const lastChange = await findLastChange(services.db, companyId);
+  if (lastChange && lastChange.seq < after.seq) {
+    return {employees: [], groups: [], cursor: writeCursor(head, head.seq), hasMore: false};
+  }
   const {end, ...changes} = await directoryChangesBetween(services, companyId, after, head.seq);
   return {
     ...changes,
