@@ -6,9 +6,18 @@ import {MAX_NAME_CHARACTERS} from './limits';
 export type Instant = string;
 
 /** Lower-cased as PostgreSQL returns it, so that ids compare equal as strings. */
-export const idField = z.guid().toLowerCase();
+export const idField = z.guid('An id is missing or not valid').toLowerCase();
 
-export const instantField = z.iso.datetime({offset: true});
+const NOT_A_TIME = 'Give a date and time with its zone, such as 2027-03-01T09:30:00Z';
+
+/** ISO 8601 lets the seconds be left out. */
+export const instantField = z.union(
+  [
+    z.iso.datetime({offset: true}),
+    z.iso.datetime({offset: true, precision: z.TimePrecision.Minute}),
+  ],
+  NOT_A_TIME,
+);
 
 /** One line of text as a person typed or pasted it: stray breaks and spaces are tidied away. */
 export function tidyLine(typed: string): string {

@@ -1,6 +1,8 @@
 import type {RequestListener} from 'node:http';
+import {z} from 'zod';
 
 import {openDatabase} from './db/openDatabase';
+import {describeIssue} from './describeIssue';
 import {Keyring} from './encryption/keyring';
 import {checkMasterKey} from './encryption/masterKey';
 import {createFeatures} from './features';
@@ -28,6 +30,7 @@ export interface EarshotServer {
 }
 
 export async function createServer(settings: Settings, gateways: Gateways): Promise<EarshotServer> {
+  z.config({customError: describeIssue});
   const hub = new Hub(gateways.bus);
   const db = await openDatabase(settings.databaseUrl, () => hub.askOwnCompaniesToSync());
   await checkMasterKey(db, settings.masterKey);

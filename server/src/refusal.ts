@@ -31,7 +31,7 @@ export function refusalFor(error: unknown): Refusal {
   }
   if (error instanceof ZodError) {
     const [issue] = error.issues;
-    return new Refusal(400, 'invalid', issue?.message ?? 'Invalid input', {
+    return new Refusal(400, 'invalid', issue?.message ?? 'The request is not valid', {
       field: issue?.path.join('.'),
     });
   }
