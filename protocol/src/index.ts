@@ -22,3 +22,4 @@ export * from './recording';
 export * from './session';
 export * from './staffImport';
 export * from './sync';
+export * from './webAddress';

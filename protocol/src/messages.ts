@@ -2,7 +2,7 @@ import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {z} from 'zod';
 
 import {MEDIA_KINDS, RECORDING_TOO_LONG, isTooLong, mediaDetails} from './attachments';
-import {type Instant, idField} from './fields';
+import {type Instant, idField, instantField} from './fields';
 import {MAX_TEXT_CHARACTERS} from './limits';
 import {
   type KindAndPayload,
@@ -11,6 +11,7 @@ import {
   locationPayload,
   meetingPayload,
 } from './payloads';
+import {firstUrlIn} from './webAddress';
 
 /** The longest emoji takes 15. Without a bound, one letter could carry any number of accents. */
 const MAX_CODE_UNITS_A_CHARACTER = 16;
@@ -63,8 +64,15 @@ export interface Receipt {
 
 export type ReceiptState = 'delivered' | 'read';
 
-/** `GET /conversations/:id/messages`, where `before` is a message's id. */
-export const historyQuery = z.object({before: z.literal('').or(idField).optional()});
+/** `GET /conversations/:id/messages`, where `before` is a message's id or a time. */
+export const historyQuery = z.object({
+  before: z
+    .union(
+      [z.literal(''), idField, instantField.transform(time => new Date(time))],
+      'Give the id of a message, or a date and time with its zone',
+    )
+    .optional(),
+});
 
 export interface HistoryPage {
   /** Oldest first. */
@@ -81,18 +89,31 @@ const anyKind = z.object({
   attachmentId: z.null('This kind of message carries no file').optional(),
 });
 
+const linkMessage = anyKind.extend({kind: z.literal('link'), payload: linkPayload});
+
+/** A link whose payload names no address takes the first one in its body. */
+const newLink = linkMessage
+  .extend({payload: z.looseObject({}).nullish()})
+  .transform((link): unknown => ({
+    ...link,
+    payload: {url: firstUrlIn(link.body ?? ''), ...link.payload},
+  }))
+  .pipe(linkMessage);
+
+const emptyPayload = z.strictObject({}, 'A text message carries no payload').transform(() => null);
+
 export const newMessage = z.discriminatedUnion(
   'kind',
   [
     anyKind.extend({
       kind: z.literal('text'),
       body: textField.regex(/\S/, 'Type a message'),
-      payload: z.null().optional(),
+      payload: emptyPayload.nullish(),
     }),
     anyKind
       .extend({kind: z.enum(MEDIA_KINDS), payload: mediaDetails.nullish(), attachmentId: idField})
       .refine(({kind, payload}) => !isTooLong(kind, payload ?? {}), RECORDING_TOO_LONG.message),
-    anyKind.extend({kind: z.literal('link'), payload: linkPayload}),
+    newLink,
     anyKind.extend({kind: z.literal('location'), payload: locationPayload}),
     anyKind.extend({kind: z.literal('meeting'), payload: meetingPayload}),
     anyKind.extend({kind: z.literal('contact'), payload: contactPayload}),

@@ -14,7 +14,7 @@ export function messagesFeature(services: Services): Feature {
       signedIn.get('/conversations/:id/messages', async (req, res) => {
         const id = idField.parse(req.params.id);
         const {before} = historyQuery.parse(req.query);
-        res.json(await historyPage(services, callerOf(res), id, before));
+        res.json(await historyPage(services, callerOf(res), id, before || undefined));
       });
     },
     events: {

@@ -1,17 +1,15 @@
 import {findPhoneNumbersInText, isSupportedCountry} from 'libphonenumber-js/max';
 
+import {WEB_ADDRESS, urlOfWebAddress} from '@earshot/protocol';
+
 export interface LinkRule {
   pattern: RegExp;
   urlOf(match: string): string;
 }
 
-/** Takes in a pair of brackets, and leaves out the punctuation of the sentence around it. */
-const WEB_ADDRESS: LinkRule = {
-  pattern: /\b(?:https?:\/\/|www\.)(?:[^\s<>"()]|\([^\s()]*\))+(?<![.,;:!?'’”\]])/i,
-  urlOf: match => match.replace(/^(?=www\.)/i, 'https://').replace(/^\w+/, s => s.toLowerCase()),
-};
+const WEB_RULE: LinkRule = {pattern: WEB_ADDRESS, urlOf: urlOfWebAddress};
 
-const EMAIL_ADDRESS: LinkRule = {
+const EMAIL_RULE: LinkRule = {
   pattern: /[\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/i,
   urlOf: match => `mailto:${match}`,
 };
@@ -27,5 +25,5 @@ function phoneNumberRules(text: string, country: string): LinkRule[] {
 
 /** What can be tapped in a message. An earlier rule keeps its match from the later ones. */
 export function linkRulesFor(text: string, country: string): LinkRule[] {
-  return [WEB_ADDRESS, EMAIL_ADDRESS, ...phoneNumberRules(text, country)];
+  return [WEB_RULE, EMAIL_RULE, ...phoneNumberRules(text, country)];
 }
