@@ -48,7 +48,11 @@ export const addMembersRequest = z.object({
 });
 
 /** `POST /conversations`. One other person and no title make a direct chat. */
-export const newConversationRequest = addMembersRequest.extend({title: optionalLineField});
+export const newConversationRequest = addMembersRequest.extend({
+  title: optionalLineField,
+  /** Repeating one answers with the group that it made the first time. */
+  requestId: idField.optional(),
+});
 export type NewConversationRequest = z.output<typeof newConversationRequest>;
 
 /** `PATCH /conversations/:id` */

@@ -1,10 +1,16 @@
-import {GROUP_TOO_LARGE, MAX_GROUP_MEMBERS, directConversationId} from '@earshot/protocol';
+import {
+  type Conversation,
+  GROUP_TOO_LARGE,
+  MAX_GROUP_MEMBERS,
+  directConversationId,
+} from '@earshot/protocol';
 
 import {addMembers, changeConversation, leaveConversation, startConversation} from '../apis/chats';
 import {Refused} from '../apis/failure';
 import {selectChat} from '../redux/chatsSlice';
 import type {SessionCore} from '../session/sessionCore';
 import type {ChatStore} from './chatStore';
+import {ensureOnServer} from './ensureOnServer';
 import type {Sync} from './followServer';
 import {addLocalChat, writeDraft} from './tables/chats';
 
@@ -28,7 +34,18 @@ function checkGroupSize(memberIds: string[]): void {
 }
 
 export function createChatActions(core: SessionCore, chats: ChatStore, sync: Sync): ChatActions {
-  const {employeeId, http, socket, store} = core;
+  const {employeeId, http, services, socket, store} = core;
+  const unansweredRequestIds = new Map<string, string>();
+
+  /** The first try may have made the group and lost the answer, so another repeats its id. */
+  async function requestGroup(title: string, memberIds: string[]): Promise<Conversation> {
+    const request = JSON.stringify([title, memberIds]);
+    const requestId = unansweredRequestIds.get(request) ?? services.random.uuid();
+    unansweredRequestIds.set(request, requestId);
+    const group = await startConversation(http, {title, memberIds, requestId});
+    unansweredRequestIds.delete(request);
+    return group;
+  }
 
   /** The change has been made, so a failed sync is no failure of it. A sync retries by itself. */
   async function showChange(): Promise<void> {
@@ -59,7 +76,7 @@ export function createChatActions(core: SessionCore, chats: ChatStore, sync: Syn
     },
     async createGroup(title, otherIds) {
       checkGroupSize([employeeId, ...otherIds]);
-      const group = await startConversation(http, {title, memberIds: otherIds});
+      const group = await requestGroup(title, otherIds);
       await chats.change(group.id, db => addLocalChat(db, group));
       await showChange();
       return group.id;
@@ -70,6 +87,9 @@ export function createChatActions(core: SessionCore, chats: ChatStore, sync: Syn
       await addMembers(http, id, employeeIds).then(showChange);
     },
     leave: id => leaveConversation(http, id).then(showChange),
-    setMuted: (id, muted) => changeConversation(http, id, {muted}).then(showChange),
+    async setMuted(id, muted) {
+      await ensureOnServer(core, id);
+      await changeConversation(http, id, {muted}).then(showChange);
+    },
   };
 }

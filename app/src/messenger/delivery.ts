@@ -1,31 +1,12 @@
 import {type RefusalBody, newMessage} from '@earshot/protocol';
 
-import {startConversation} from '../apis/chats';
-import {Refused, failureOf} from '../apis/failure';
+import {Refused} from '../apis/failure';
 import type {Cancel} from '../device/types';
-import {selectChat} from '../redux/chatsSlice';
 import type {SessionCore} from '../session/sessionCore';
 import {needsUpload} from './composeMessage';
+import {ensureOnServer} from './ensureOnServer';
 import {retryDelayMs} from './retryDelay';
-import {readJoinedSeqs} from './tables/chats';
 import type {ChatMessage, MessageFiles} from './types';
-
-/** A direct chat that was started on this phone has to exist on the server before its first message. */
-async function ensureOnServer(
-  {db, http, store}: SessionCore,
-  conversationId: string,
-): Promise<void> {
-  const peerId = selectChat(store.getState(), conversationId)?.peerId;
-  if (!peerId || (await readJoinedSeqs(db, [conversationId])).size > 0) {
-    return;
-  }
-  try {
-    await startConversation(http, {memberIds: [peerId]});
-  } catch (error) {
-    const failure = failureOf(error);
-    throw failure.code === 'not_found' ? new Refused(failure) : error;
-  }
-}
 
 /** Sends one message again and again, ever less often, until it is stopped. */
 export class Delivery {

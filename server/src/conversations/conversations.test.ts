@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 
 import {GROUP_TOO_LARGE} from '@earshot/protocol';
@@ -36,6 +37,16 @@ describe('a direct chat', () => {
 });
 
 describe('an ad-hoc group', () => {
+  it('is made once for a request that is repeated', async () => {
+    const [ana, ben] = (await companyOf(server, 2)).people;
+    const request = {title: 'Yard', memberIds: [ben!.id], requestId: randomUUID()};
+    const first = await ana!.post('/conversations', request);
+
+    const second = await ana!.post('/conversations', request);
+
+    expect(second.body.conversation.id).toBe(first.body.conversation.id);
+  });
+
   it('shows a newcomer nothing from before they joined', async () => {
     const {chat, ana, outsider} = await chatOf(server, 3);
     await ana.say('Before');

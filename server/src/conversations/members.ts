@@ -11,7 +11,8 @@ import type {Services} from '../services';
 import {askToSync} from '../sync/askToSync';
 
 type Group = Pick<Conversation, 'id' | 'title' | 'memberIds'>;
-type NewConversation = Group & Pick<Conversation, 'companyId' | 'kind' | 'createdBy'>;
+type NewConversation = Group &
+  Pick<Conversation, 'companyId' | 'kind' | 'createdBy'> & {requestId?: string};
 
 export function checkGroupSize(memberIds: string[]): void {
   if (memberIds.length > MAX_GROUP_MEMBERS) {

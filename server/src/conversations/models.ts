@@ -24,6 +24,7 @@ export interface ConversationRow extends Model<
   createdAt: Date;
   deletedAt: Date | null;
   changedSeq: StoredSeq;
+  requestId: string | null;
 }
 
 /** The row outlives the membership, so that a sync can tell the leaver's phones. */
@@ -57,6 +58,7 @@ export function defineConversationModels(sequelize: Sequelize): ConversationMode
       createdAt: DataTypes.DATE,
       deletedAt: DataTypes.DATE,
       changedSeq: DataTypes.BIGINT,
+      requestId: DataTypes.UUID,
     }),
     ConversationMember: sequelize.define<ConversationMemberRow>('conversationMember', {
       conversationId: {type: DataTypes.UUID, primaryKey: true},

@@ -15,7 +15,9 @@ CREATE TABLE conversations (
   created_by uuid NOT NULL REFERENCES employees,
   created_at timestamptz NOT NULL,
   deleted_at timestamptz,
-  changed_seq bigint NOT NULL
+  changed_seq bigint NOT NULL,
+  request_id uuid,
+  UNIQUE (created_by, request_id)
 );
 CREATE INDEX ON conversations (company_id, changed_seq) WHERE kind = 'business_group';
 
