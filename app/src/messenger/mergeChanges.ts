@@ -3,6 +3,7 @@ import type {Conversation, Message, ServerEvents, TickUpdate} from '@earshot/pro
 import type {SqlQueries} from '../device/types';
 import {
   type HistoryStart,
+  hasLeftChat,
   leaveChat,
   moveReadMark,
   readJoinedSeqs,
@@ -56,6 +57,27 @@ async function mergeChats(db: SqlQueries, changes: Changes, merged: Merged): Pro
   }
 }
 
+/**
+ * A message can be acknowledged after its sender has left the chat, or left and come back. They may
+ * no longer see it, and left in the outbox it would hold up all that they write next.
+ */
+async function dropSentBeforeLeaving(
+  db: SqlQueries,
+  ownHidden: Message[],
+  joinedSeqs: Map<string, number>,
+  merged: Merged,
+): Promise<void> {
+  for (const {id, conversationId} of ownHidden) {
+    const hasComeBack = joinedSeqs.has(conversationId);
+    if (hasComeBack || (await hasLeftChat(db, conversationId))) {
+      await removeUnsent(db, [id]);
+      await removeAbandonedChats(db);
+      merged.removedIds.push(id);
+      merged.changedChatIds.add(conversationId);
+    }
+  }
+}
+
 async function mergeMessages(
   db: SqlQueries,
   messages: Message[],
@@ -67,9 +89,9 @@ async function mergeMessages(
     messages.map(message => message.conversationId),
   );
   const isDeletedById = await findStored(db, idsOf(messages));
-  const visible = messages.filter(
-    ({conversationId, seq}) => seq > (joinedSeqs.get(conversationId) ?? Infinity),
-  );
+  const isVisible = ({conversationId, seq}: Message): boolean =>
+    seq > (joinedSeqs.get(conversationId) ?? Infinity);
+  const visible = messages.filter(isVisible);
   merged.needsSync ||= messages.some(message => !joinedSeqs.has(message.conversationId));
   merged.added = visible.filter(({id}) => !isDeletedById.has(id));
   merged.deleted = visible.filter(
@@ -83,6 +105,9 @@ async function mergeMessages(
   await removeUnsent(db, idsOf(own));
   await oweReceipts(db, {state: 'delivered', messageIds: idsOf(received)});
   [...fresh, ...own].forEach(message => merged.changedChatIds.add(message.conversationId));
+
+  const ownHidden = messages.filter(each => each.senderId === employeeId && !isVisible(each));
+  await dropSentBeforeLeaving(db, ownHidden, joinedSeqs, merged);
 }
 
 async function mergeTicks(db: SqlQueries, ticks: TickUpdate[], merged: Merged): Promise<void> {

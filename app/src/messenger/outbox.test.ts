@@ -167,6 +167,55 @@ it('keeps a message in sight, failed, when its sender has left the group meanwhi
   expect(ana.row).toMatchObject({memberIds: [], lastMessage: {body: 'Too late'}});
 });
 
+describe('a message that was stored unacknowledged before its sender left', () => {
+  async function leftAfterLostAcknowledgement() {
+    const group = await groupOnPhone();
+    const {ana, ben} = group;
+    ana.lostEvents.add('message.ack');
+    await ana.send('Goodbye');
+    await ben.socket.next('message.new');
+    ana.goOffline();
+    ana.lostEvents.clear();
+    await ana.person.post(`/conversations/${ana.id}/leave`);
+    return group;
+  }
+
+  it('goes with the chat', async () => {
+    const {ana} = await leftAfterLostAcknowledgement();
+
+    await ana.reconnect();
+
+    await ana.until(row => !row);
+    expect(await ana.messenger.countUnsent()).toBe(0);
+  });
+
+  it('holds up nothing once they are added again', async () => {
+    const {ana, ben} = await leftAfterLostAcknowledgement();
+    await ben.add(ana.person.id);
+    await ana.reconnect();
+
+    await ana.send('Back again');
+
+    expect((await ben.socket.next('message.new')).body).toBe('Back again');
+  });
+});
+
+it('makes one group when Create is pressed again after a lost answer', async () => {
+  const {ana, ben, cleo} = await groupOnPhone();
+  const {http} = ana.phone.session;
+  const create = () => ana.messenger.createGroup('Yard', [ben.id, cleo.id]);
+  const losing = http.interceptors.response.use(answer =>
+    answer.config.method === 'post' ? Promise.reject(new Error('Lost')) : answer,
+  );
+  await expect(create()).rejects.toThrow('Lost');
+  http.interceptors.response.eject(losing);
+
+  await create();
+
+  const {conversations} = await ben.sync();
+  expect(conversations.filter(({title}) => title === 'Yard')).toHaveLength(1);
+});
+
 it('refuses a text over 4,000 characters, and keeps the draft', async () => {
   const {ana} = await groupOnPhone();
   const text = 'x'.repeat(4001);

@@ -26,6 +26,8 @@ export interface HistoryStart {
 export const UNREAD_MESSAGES = `messages WHERE conversation_id = chats.id
   AND seq >= max(chats.read_seq + 1, chats.start_seq) AND NOT is_own AND NOT is_deleted`;
 
+const HAS_LEFT = `NOT is_on_server AND json_array_length(json, '$.memberIds') = 0`;
+
 function toChat(row: ChatRow, lastUnsent: Map<string, ChatMessage>, employeeId: string): Chat {
   const {id, kind, title, memberIds, muted, createdBy, lastMessageAt}: StoredChat = JSON.parse(
     row.json,
@@ -85,6 +87,12 @@ export async function readJoinedSeqs(db: SqlQueries, ids: string[]): Promise<Map
   return new Map(rows.map(row => [row.id, row.joined_seq]));
 }
 
+/** Whether the phone holds this chat only for its unsent messages. */
+export async function hasLeftChat(db: SqlQueries, id: string): Promise<boolean> {
+  const rows = await db.all(`SELECT 1 FROM chats WHERE id = ? AND ${HAS_LEFT}`, [id]);
+  return rows.length > 0;
+}
+
 /** For a chat that no sync has brought yet. One that the phone has is left as it is. */
 export function addLocalChat(db: SqlQueries, chat: StoredChat): Promise<void> {
   return db.run('INSERT OR IGNORE INTO chats (id, json, is_on_server) VALUES (?, ?, 0)', [
@@ -134,8 +142,7 @@ export async function leaveChat(db: SqlQueries, id: string): Promise<string[]> {
 /** A chat that was left stays while it has unsent messages, so that they fail in plain sight. */
 export function removeAbandonedChats(db: SqlQueries): Promise<void> {
   return db.run(
-    `DELETE FROM chats WHERE NOT is_on_server AND json_array_length(json, '$.memberIds') = 0
-       AND id NOT IN (SELECT conversation_id FROM outbox)`,
+    `DELETE FROM chats WHERE ${HAS_LEFT} AND id NOT IN (SELECT conversation_id FROM outbox)`,
   );
 }
 
