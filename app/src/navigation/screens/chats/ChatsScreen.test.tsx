@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {pressNotice} from '../../../../testing/alerts';
 import {
   directChat,
   groupChat,
@@ -11,7 +12,7 @@ import {
 } from '../../../../testing/chatScreens';
 import {renderApp} from '../../../../testing/renderApp';
 import {fillIn, press} from '../../../../testing/screenActions';
-import {selectChats} from '../../../redux/chatsSlice';
+import {selectChat, selectChats} from '../../../redux/chatsSlice';
 
 const EMPTY = 'No conversations yet — start one from the directory.';
 
@@ -99,6 +100,52 @@ describe('a new chat', () => {
     await press('Create group');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a title/);
+  });
+});
+
+describe('a direct chat', () => {
+  it('is muted from the colleague’s profile', async () => {
+    await openChat((await directChat('Morning')).ana, 'Ben Okoro');
+    await press('Ben Okoro');
+
+    await press('Mute', 'switch');
+
+    await press('Back');
+    await press('Back');
+    expect(await screen.findByLabelText('Muted')).toBeOnTheScreen();
+  });
+
+  it('can be muted before anyone has written in it', async () => {
+    const {ben, chatId} = await directChat();
+
+    await ben.session.messenger.setMuted(chatId, true);
+
+    expect(selectChat(ben.state, chatId)?.muted).toBe(true);
+  });
+});
+
+describe('a push for a chat that the phone does not have yet', () => {
+  async function tappedOffline() {
+    const {ana, ben, chatId} = await directChat();
+    ana.services.network.set({isConnected: false});
+    await say(ben, chatId, 'Gate 3 is shut');
+    renderApp(ana);
+    await pressNotice(ana, {kind: 'chat', id: chatId});
+    return ana;
+  }
+
+  it('says that it needs a connection', async () => {
+    await tappedOffline();
+
+    expect(await screen.findByText('No connection')).toBeOnTheScreen();
+  });
+
+  it('opens it once the phone is online', async () => {
+    const ana = await tappedOffline();
+
+    ana.services.network.set({isConnected: true});
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {formatPhoneNumber} from '@earshot/protocol';
+import {directConversationId, formatPhoneNumber} from '@earshot/protocol';
 
 import {Icon} from '../../../components/icons/Icon';
 import {Badge} from '../../../components/indicators/Badge';
@@ -16,16 +16,20 @@ import {usePresence} from '../../../directory/usePresence';
 import {jobAndTeam, whereabouts} from '../../../format/people';
 import {useNow} from '../../../hooks/useNow';
 import {useOpenLink} from '../../../hooks/useOpenLink';
+import {selectChat} from '../../../redux/chatsSlice';
 import {selectEmployee} from '../../../redux/directorySlice';
 import {useAppSelector} from '../../../redux/hooks';
 import type {ScreenProps} from '../../signedInStack';
+import {MuteRow} from '../chats/components/MuteRow';
 import {LastLocationRow} from './components/LastLocationRow';
 import {Portrait} from './components/Portrait';
 import {ProfileActions} from './components/ProfileActions';
 
 export function ProfileScreen({route}: ScreenProps<'Profile'>): ReactNode {
   const {employeeId} = route.params;
-  const isMe = employeeId === useSession().employeeId;
+  const ownId = useSession().employeeId;
+  const isMe = employeeId === ownId;
+  const chat = useAppSelector(state => selectChat(state, directConversationId(ownId, employeeId)));
   const employee = useAppSelector(state => selectEmployee(state, employeeId));
   const presence = usePresence(employeeId);
   const now = useNow();
@@ -67,6 +71,7 @@ export function ProfileScreen({route}: ScreenProps<'Profile'>): ReactNode {
             onPress={() => openLink(`tel:${employee.phoneE164}`)}
           />
           <LastLocationRow employeeId={employeeId} />
+          {chat && <MuteRow chat={chat} subtitle="Calls still ring" />}
         </Card>
       </PageScroll>
     </StackPage>

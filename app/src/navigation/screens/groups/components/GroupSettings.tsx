@@ -3,13 +3,12 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Icon, type IconName} from '../../../../components/icons/Icon';
-import {Toggle} from '../../../../components/input/Toggle';
 import {Card} from '../../../../components/layout/Card';
 import {ListRow, type ListRowProps} from '../../../../components/layout/ListRow';
 import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
 import {useSession} from '../../../../contexts/SessionContext';
-import {useAttempt} from '../../../../hooks/useAttempt';
 import type {Chat} from '../../../../messenger/types';
+import {MuteRow} from '../../chats/components/MuteRow';
 
 interface SettingProps extends ListRowProps {
   icon: IconName;
@@ -27,7 +26,6 @@ function Setting({icon, ...row}: SettingProps): ReactNode {
 export function GroupSettings({chat}: GroupSettingsProps): ReactNode {
   const {navigate} = useNavigation();
   const {messenger} = useSession();
-  const attempt = useAttempt();
   const [isLeaving, setIsLeaving] = useState(false);
   const conversationId = chat.id;
 
@@ -43,17 +41,7 @@ export function GroupSettings({chat}: GroupSettingsProps): ReactNode {
         icon="chatbubble-outline"
         onPress={() => navigate('Conversation', {conversationId}, {pop: true})}
       />
-      <Setting
-        title="Mute"
-        icon="notifications-off-outline"
-        trailing={
-          <Toggle
-            label="Mute"
-            value={chat.muted}
-            onChange={muted => attempt(messenger.setMuted(conversationId, muted))}
-          />
-        }
-      />
+      <MuteRow chat={chat} style={styles.setting} />
       {chat.kind === 'group' && (
         <>
           <Setting
