@@ -4,9 +4,18 @@ import {Button} from '../../../../components/buttons/Button';
 import {ConfirmSheet} from '../../../../components/sheets/ConfirmSheet';
 import {Sheet} from '../../../../components/sheets/Sheet';
 import {useSession} from '../../../../contexts/SessionContext';
-import type {ChatMessage} from '../../../../messenger/types';
+import type {ChatMessage, LocalState} from '../../../../messenger/types';
 import {DeliveryReport} from './DeliveryReport';
 import {QuoteToCopy} from './QuoteToCopy';
+
+const NEVER_SENT = 'It will not be sent. This cannot be undone.';
+
+const WHAT_DELETING_DOES: Record<LocalState, string> = {
+  queued: NEVER_SENT,
+  failed: NEVER_SENT,
+  sending: 'If it has already got through, it will show here again for you to delete for everyone.',
+  sent: 'Everyone will see “Message deleted” in its place. This cannot be undone.',
+};
 
 interface MessageSheetProps {
   message: ChatMessage;
@@ -33,11 +42,7 @@ export function MessageSheet({message, onClose}: MessageSheetProps): ReactNode {
     return (
       <ConfirmSheet
         title="Delete this message?"
-        message={
-          isUnsent
-            ? 'It will not be sent. This cannot be undone.'
-            : 'Everyone will see “Message deleted” in its place. This cannot be undone.'
-        }
+        message={WHAT_DELETING_DOES[message.localState]}
         confirmLabel={deleteLabel}
         onConfirm={() =>
           isUnsent ? messenger.discard(message.id) : messenger.deleteForEveryone(message.id)
