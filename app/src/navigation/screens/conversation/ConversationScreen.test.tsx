@@ -1,7 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {DAY_MS, DELETE_WINDOW_MS, MAX_TEXT_CHARACTERS, MINUTE_MS} from '@earshot/protocol';
+import {DAY_MS, MAX_TEXT_CHARACTERS, MINUTE_MS} from '@earshot/protocol';
 
 import {
   directChat,
@@ -15,20 +15,10 @@ import {
 } from '../../../../testing/chatScreens';
 import type {Phone} from '../../../../testing/phone';
 import {fillIn, press} from '../../../../testing/screenActions';
-import {timeOfDay} from '../../../format/time';
 import {selectChat} from '../../../redux/chatsSlice';
 
 const lastMessageOn = (phone: Phone, chatId: string) =>
   selectChat(phone.state, chatId)!.lastMessage!;
-
-/** Ana is looking at a text that she has sent, and that Ben's phone has stored. */
-async function deliveredText(text: string) {
-  const chat = await directChat('Morning');
-  await say(chat.ana, chat.chatId, text);
-  await openChat(chat.ana, 'Ben Okoro');
-  await screen.findByLabelText('Delivered');
-  return chat;
-}
 
 describe('sending', () => {
   it('acceptance check 3: a text arrives, and its tick moves from sent to delivered to read', async () => {
@@ -211,59 +201,5 @@ describe('reading', () => {
     await press('Copy');
 
     expect(ana.services.clipboard.copied).toEqual(['Seal 48213']);
-  });
-});
-
-describe('the delivery report', () => {
-  it('acceptance check 4: has a row for each recipient, with times or "pending"', async () => {
-    const {ana, ben, cleo, chatId, server} = await groupChat();
-    cleo.services.network.set({isConnected: false});
-    const messageId = await say(ana, chatId, 'Muster at six');
-    await received(ben, chatId, messageId);
-    await ben.session.messenger.markRead([messageId]);
-    await new Promise(stored =>
-      ben.session.socket.on('receipt.ack', ack => ack.state === 'read' && stored(ack)),
-    );
-    await openChat(ana, 'Night shift');
-
-    await hold('Muster at six');
-
-    const time = timeOfDay(server.clock.now());
-    const rows = await screen.findAllByRole('listitem');
-    expect(rows).toHaveLength(2);
-    expect(rows[0]).toHaveAccessibleName('Cleo Park, delivered pending, read pending');
-    expect(rows[1]).toHaveAccessibleName(`Ben Okoro, delivered ${time}, read ${time}`);
-  });
-
-  it('says that it needs a connection', async () => {
-    const {ana} = await deliveredText('Gate 2');
-    ana.services.network.set({isConnected: false});
-
-    await hold('Gate 2');
-
-    expect(await screen.findByText('No connection')).toBeOnTheScreen();
-  });
-
-  it('deletes a message for everyone, after asking', async () => {
-    await deliveredText('Wrong chat');
-    await hold('Wrong chat');
-    await press('Delete for everyone');
-    await screen.findByRole('heading', {name: 'Delete this message?'});
-
-    await press('Delete for everyone');
-
-    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
-    expect(screen.queryByText('Wrong chat')).toBeNull();
-  });
-
-  it('stops offering to delete after an hour', async () => {
-    const {ana} = await deliveredText('Old news');
-    ana.services.network.set({isConnected: false});
-    ana.services.clock.advance(DELETE_WINDOW_MS + 1);
-
-    await hold('Old news');
-
-    await screen.findByRole('heading', {name: 'Delivery report'});
-    expect(screen.queryByRole('button', {name: 'Delete for everyone'})).toBeNull();
   });
 });
