@@ -54,7 +54,7 @@ export async function updateLocation(
     }
     share.set({sessionId: caller.sessionId, shareId: shareId ?? null, expiresAt});
     if (expiresAt !== null && expiresAt <= now) {
-      share.set({sealedPosition: null});
+      share.set({sealedPosition: null, expiresAt: now});
     } else {
       share.set({sealedPosition: sealPosition(key, caller.employeeId, position), updatedAt: now});
     }
