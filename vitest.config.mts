@@ -50,6 +50,7 @@ export default defineConfig({
           name: 'interop',
           include: [INTEROP],
           globalSetup: 'e2e/operations/support/globalSetup.ts',
+          env: {AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true'},
           fileParallelism: false,
           sequence: {groupOrder: 3},
           testTimeout: 120_000,
