@@ -2,6 +2,7 @@ import type {AdminEmployee, Employee, StaffCounts} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
 import {findLocks} from '../auth/wrongTries';
+import {pacedMap} from '../paced';
 import type {Services} from '../services';
 import {ON_STAFF} from './findColleagues';
 import {toEmployee} from './toEmployee';
@@ -11,7 +12,7 @@ const BY_NAME = ['fullName', 'id'];
 /** The address book, which hides deactivated employees. */
 export async function listColleagues({db}: Services, {companyId}: Caller): Promise<Employee[]> {
   const where = {companyId, status: ON_STAFF};
-  return (await db.Employee.findAll({where, order: BY_NAME, raw: true})).map(toEmployee);
+  return pacedMap(await db.Employee.findAll({where, order: BY_NAME, raw: true}), toEmployee);
 }
 
 export async function countStaff({db}: Services, {companyId}: Caller): Promise<StaffCounts> {
@@ -34,10 +35,11 @@ export async function listStaff(services: Services, {companyId}: Caller): Promis
     invitations.map(row => [row.employeeId, {state: row.state, at: row.changedAt.toISOString()}]),
   );
   const locks = await findLocks(services, companyId);
-  return rows.map(row => ({
-    ...toEmployee(row),
-    invitation: invitationOf.get(row.id) ?? null,
-    lockedUntil: locks.get(row.phoneE164)?.toISOString() ?? null,
-    pendingPhoneE164: row.pendingPhoneE164,
-  }));
+  return pacedMap(rows, row =>
+    Object.assign(toEmployee(row), {
+      invitation: invitationOf.get(row.id) ?? null,
+      lockedUntil: locks.get(row.phoneE164)?.toISOString() ?? null,
+      pendingPhoneE164: row.pendingPhoneE164,
+    }),
+  );
 }

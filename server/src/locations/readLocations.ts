@@ -3,6 +3,7 @@ import type {Instant, LocationShare} from '@earshot/protocol';
 import type {Caller} from '../auth/caller';
 import {queryRows} from '../db/queryRows';
 import {findColleagues} from '../employees/findColleagues';
+import {pacedMap} from '../paced';
 import type {Services} from '../services';
 import {unsealPosition} from './sealedPosition';
 
@@ -35,7 +36,7 @@ export async function readLocations(
        AND (employee_id = ANY($onlyIds) OR $onlyIds IS NULL)`,
     {companyId, onlyIds, now: new Date(clock.now())},
   );
-  return rows.map(({employeeId, sealedPosition, updatedAt, expiresAt}) => ({
+  return pacedMap(rows, ({employeeId, sealedPosition, updatedAt, expiresAt}) => ({
     employeeId,
     ...unsealPosition(key, employeeId, sealedPosition),
     updatedAt: updatedAt.toISOString(),

@@ -35,7 +35,7 @@ export function staffImportFeature(services: Services): Feature {
         res.json(await preview(req, res));
       });
       admin.post('/employees/import/problems', readFile, async (req, res) => {
-        const csv = exportRowsToFix(await preview(req, res));
+        const csv = await exportRowsToFix(await preview(req, res));
         res.attachment('rows-to-fix.csv').send(csv);
       });
       admin.post('/employees/import', async (req, res) => {

@@ -1,7 +1,7 @@
 import {type StaffColumn, type StaffField, tidyLine} from '@earshot/protocol';
 
+import {pacedMap} from '../paced';
 import {fieldOfHeading, fieldsOfHeadings, looksLikePhoneNumber} from './headings';
-import {pacedMap} from './paced';
 import {HEADER_SEARCH_ROWS, type SheetRow, isFilled} from './sheet';
 
 const MAX_LABEL_CHARACTERS = 60;

@@ -3,8 +3,8 @@ import {Readable} from 'node:stream';
 
 import {MAX_IMPORT_ROWS} from '@earshot/protocol';
 
+import {paced} from '../paced';
 import {fieldOfHeading, looksLikePhoneNumber} from './headings';
-import {paced} from './paced';
 import {
   HEADER_SEARCH_ROWS,
   MAX_COLUMNS,

@@ -9,8 +9,8 @@ import {
   tidyLine,
 } from '@earshot/protocol';
 
+import {pacedMap} from '../paced';
 import type {StaffTable} from './findTable';
-import {pacedMap} from './paced';
 import {type SheetRow, isFilled} from './sheet';
 
 /** Enough of a cell to tell that it is too long. */

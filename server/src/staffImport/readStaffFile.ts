@@ -5,8 +5,8 @@ import {
   type StaffRow,
 } from '@earshot/protocol';
 
+import {paced} from '../paced';
 import {findTable} from './findTable';
-import {paced} from './paced';
 import {readCsv} from './readCsv';
 import {readRows} from './readRows';
 import {readWorkbook} from './readWorkbook';

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 
 import {MAX_IMPORT_BYTES, SECOND_MS} from '@earshot/protocol';
 
-import {paced} from './paced';
+import {paced} from '../paced';
 import {MAX_COLUMNS, type Sheet, saysSomething, unreadableFile} from './sheet';
 
 const CONVERTER = fileURLToPath(new URL('./workbookToJson.js', import.meta.url));

@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 
 export const TURN_MS = 4;
 
-/** Lets other work run between items: this process relays live audio while it reads a file. */
+/** Lets other work run between the items of a long list: this process also relays live audio. */
 export async function* paced<Item>(items: Iterable<Item>): AsyncGenerator<Item> {
   let turnStartedAt = performance.now();
   for (const item of items) {
