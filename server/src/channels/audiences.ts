@@ -18,8 +18,8 @@ export function roomOf(channelId: string): string {
 
 /** SQL for the ids of those who listen, on any node, to the channel that `channelId` names. */
 export function listenerIdsSql(channelId: string): string {
-  return `ARRAY(SELECT DISTINCT unnest(listener_ids) FROM node_audiences
-    WHERE channel_id = ${channelId} ORDER BY 1)`;
+  return `to_json(ARRAY(SELECT DISTINCT unnest(listener_ids) FROM node_audiences
+    WHERE channel_id = ${channelId} ORDER BY 1))`;
 }
 
 export function toAudience(listenerIds: string[]): Audience {

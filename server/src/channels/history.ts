@@ -55,7 +55,8 @@ export async function summarise(
   const rows = await queryRows<Selected & Addressees>(
     services.db,
     `SELECT ${TRANSMISSION_COLUMNS}, c.company_id AS "companyId",
-       ARRAY(SELECT m.employee_id FROM channel_members m WHERE ${IS_IN_HISTORY}) AS "memberIds"
+       to_json(ARRAY(
+         SELECT m.employee_id FROM channel_members m WHERE ${IS_IN_HISTORY})) AS "memberIds"
      FROM transmissions t JOIN channels c ON c.id = t.channel_id WHERE t.id = ANY($ids)`,
     {ids, keptSince: keptSince(services)},
   );

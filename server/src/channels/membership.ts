@@ -17,7 +17,8 @@ export interface Removal {
 
 /** SQL for the ids of the members of the channel that `channelId` names. */
 export function memberIdsSql(channelId: string): string {
-  return `ARRAY(SELECT employee_id FROM current_channel_members WHERE channel_id = ${channelId})`;
+  return `to_json(ARRAY(
+    SELECT employee_id FROM current_channel_members WHERE channel_id = ${channelId}))`;
 }
 
 /** SQL for the fields of a `PttChannel`, from `channels c`. */

@@ -21,7 +21,8 @@ CREATE INDEX ON channel_members (employee_id);
 -- Someone who is deactivated keeps their rows, and so has their channels again if reactivated.
 CREATE VIEW current_channel_members AS
   SELECT m.* FROM channel_members m
-  JOIN employees e ON e.id = m.employee_id AND e.status <> 'deactivated';
+  WHERE NOT EXISTS (SELECT FROM employees WHERE id = m.employee_id AND status = 'deactivated');
+CREATE INDEX ON employees (id) WHERE status = 'deactivated';
 
 CREATE TABLE floors (
   channel_id uuid PRIMARY KEY REFERENCES channels ON DELETE CASCADE,
@@ -57,6 +58,7 @@ CREATE TABLE transmissions (
 ALTER TABLE transmissions ALTER sealed_recording SET STORAGE EXTERNAL;
 CREATE INDEX ON transmissions (channel_id, position);
 CREATE INDEX ON transmissions (started_at);
+CREATE INDEX ON transmissions (speaker_id);
 
 CREATE TABLE hearings (
   transmission_id uuid NOT NULL REFERENCES transmissions ON DELETE CASCADE,
@@ -65,6 +67,7 @@ CREATE TABLE hearings (
   heard_at timestamptz NOT NULL,
   PRIMARY KEY (transmission_id, employee_id)
 );
+CREATE INDEX ON hearings (employee_id);
 
 -- The other members at the time of a transmission who are members still.
 CREATE VIEW transmission_recipients AS
