@@ -22,9 +22,14 @@ async function chooseAttachment(phone: Page, name: string) {
   await phone.getByRole('dialog').getByRole('button', {name}).click();
 }
 
-async function startedBy(query: string) {
+async function openedWith(query: string) {
   const phone = await openPhoneOf(browser, ana);
   await phone.goto(`${phone.url()}&${query}`);
+  return phone;
+}
+
+async function startedBy(query: string) {
+  const phone = await openedWith(query);
   await phone.getByRole('radio', {name: 'Quay 4 day shift'}).waitFor();
   return phone;
 }
@@ -70,6 +75,14 @@ it('a location', async () => {
   await capture(phone, 'cards/send-location');
 });
 
+it('a position that cannot be found', async () => {
+  const phone = await openedWith('noPosition');
+  await openChat(phone, 'Tom Berg');
+  await chooseAttachment(phone, 'Location');
+  await phone.getByText(/could not be found/).waitFor();
+  await capture(phone, 'cards/send-location-not-found');
+});
+
 it('a link', async () => {
   await capture(await inChat('Lena Fischer'), 'cards/link');
 });
@@ -90,4 +103,10 @@ it('files from another app', async () => {
     await startedBy('shareFile=Stowage plan.pdf&shareFile=Crew.xlsx'),
     'cards/share-in-files',
   );
+});
+
+it('a share that cannot be read', async () => {
+  const phone = await openedWith('share=%20');
+  await phone.getByText(/could not be read/).waitFor();
+  await capture(phone, 'cards/share-in-unreadable');
 });
