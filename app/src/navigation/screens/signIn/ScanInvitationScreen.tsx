@@ -32,14 +32,13 @@ export function ScanInvitationScreen({
     <FirstRunPage
       ground="lilacGround"
       header={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
-      picture={
-        <View style={[styles.viewfinder, {backgroundColor: colors.callBottom}]}>
-          <signIn.QrCamera onScan={read} onFailure={() => setProblem('The camera did not start')} />
-        </View>
-      }
+      picture={null}
       title="Scan your invitation"
       explanation="Point the camera at the QR code from your administrator."
       footer={<Button label="Type the ID instead" look="plain" onPress={navigation.goBack} />}>
+      <View style={[styles.viewfinder, {backgroundColor: colors.callBottom}]}>
+        <signIn.QrCamera onScan={read} onFailure={() => setProblem('The camera did not start')} />
+      </View>
       <View style={styles.problem}>
         <FieldError message={problem} />
       </View>
@@ -48,6 +47,12 @@ export function ScanInvitationScreen({
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {width: '90%', aspectRatio: 1, borderRadius: RADII.sheet, overflow: 'hidden'},
+  viewfinder: {
+    alignSelf: 'center',
+    width: '90%',
+    aspectRatio: 1,
+    borderRadius: RADII.sheet,
+    overflow: 'hidden',
+  },
   problem: {alignItems: 'center'},
 });
