@@ -92,9 +92,14 @@ export class PhoneChat {
   }
 }
 
+/** Someone in a conversation, on a bare socket. */
+export async function chatter(person: Person, conversationId: string) {
+  const {Chatter} = await importOutsideJest<typeof ServerChats>('@earshot/server/testing/chats.ts');
+  return Chatter.connect(person, conversationId);
+}
+
 /** A group in which Ana has a whole phone, and Ben and Cleo have bare sockets. */
 export async function groupOnPhone() {
-  const {Chatter} = await importOutsideJest<typeof ServerChats>('@earshot/server/testing/chats.ts');
   const workplace = await workplaceOf(3);
   const [first, second, third] = workplace.people as [Person, Person, Person];
   const {body} = await first.post('/conversations', {
@@ -105,8 +110,8 @@ export async function groupOnPhone() {
   return {
     workplace,
     ana: await PhoneChat.of(workplace, first, id),
-    ben: await Chatter.connect(second, id),
-    cleo: await Chatter.connect(third, id),
+    ben: await chatter(second, id),
+    cleo: await chatter(third, id),
     anasNewPhone: async () => PhoneChat.of(workplace, await first.onAnotherPhone(), id),
   };
 }

@@ -1,6 +1,8 @@
 import type {ReceiptState} from '@earshot/protocol';
 
 import type {Cancel} from '../device/types';
+import {selectChatsPhase} from '../redux/chatsSlice';
+import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 import type {ChatStore} from './chatStore';
 import {retryDelayMs} from './retryDelay';
@@ -21,8 +23,9 @@ export class ReceiptSender {
   ) {}
 
   start(chats: ChatStore): void {
-    const {db, socket, inBackground, onClose} = this.core;
+    const {db, socket, store, inBackground, onClose} = this.core;
     chats.events.on('changed', () => inBackground(this.sendOwed()));
+    onClose(watch(store, selectChatsPhase, () => inBackground(this.sendOwed())));
     socket.on('session.ready', () => this.sendAfresh());
     socket.on('receipt.ack', receipts => {
       if (receipts.state === this.state) {
@@ -42,7 +45,11 @@ export class ReceiptSender {
   }
 
   private async sendOwed(): Promise<void> {
-    const {db, services, socket} = this.core;
+    const {db, services, socket, store} = this.core;
+    // A first sync reaches back to what is undelivered, so a receipt would cut its later pages short.
+    if (selectChatsPhase(store.getState()) !== 'ready') {
+      return;
+    }
     const messageIds = await readOwed(db, this.state, RECEIPTS_AN_EVENT);
     if (this.isAwaitingAnswer || messageIds.length === 0) {
       return;

@@ -1,4 +1,5 @@
-import {groupOnPhone} from '../../testing/messenger';
+import {chatter, groupOnPhone} from '../../testing/messenger';
+import {selectChat} from '../redux/chatsSlice';
 import {writeRecord} from '../storage/records';
 import type {ChatMessage} from './types';
 
@@ -80,6 +81,19 @@ describe('receipts', () => {
 
     await tablet.until(row => row?.unreadCount === 0);
   });
+});
+
+it('keeps every unread message of a first sync that takes several pages', async () => {
+  const {ana, ben, anasNewPhone} = await groupOnPhone();
+  ana.goOffline();
+  // A page has room for 33 of these.
+  await Promise.all(Array.from({length: 100}, () => ben.say('🚢'.repeat(4000))));
+  const {body} = await ben.person.post('/conversations', {memberIds: [ana.person.id]});
+  await (await chatter(ben.person, body.conversation.id)).count(60);
+
+  const tablet = await anasNewPhone();
+
+  expect(selectChat(tablet.phone.state, body.conversation.id)!.unreadCount).toBe(60);
 });
 
 it('never moves a tick back for a sync page that was overtaken', async () => {
@@ -200,6 +214,18 @@ describe('a thread', () => {
     await ana.reconnect();
 
     expect(await ana.open()).toMatchObject({firstUnreadId: unread[0]!.id, hasNewer: true});
+  });
+
+  it('marks the first message that arrived while it was open in a pocket', async () => {
+    const {ana, ben} = await withHistory(1);
+    await ana.open();
+    ana.phone.services.foreground.set(false);
+
+    const first = await ben.say('Gate 3 is shut');
+    await ben.say('Use gate 4');
+
+    await ana.sees('Use gate 4');
+    expect(ana.thread.firstUnreadId).toBe(first.id);
   });
 
   it('jumps from a search result to the latest', async () => {

@@ -2,6 +2,7 @@ import {HISTORY_PAGE_MESSAGES as PAGE} from '@earshot/protocol';
 
 import type {Cancel, SqlQueries} from '../device/types';
 import {selectThread, threadClosed, threadRead} from '../redux/chatsSlice';
+import {selectIsInFront} from '../redux/connectionSlice';
 import type {SessionCore} from '../session/sessionCore';
 import {
   LATEST_SEQ,
@@ -109,6 +110,10 @@ export class Threads {
     const opened = this.opened.get(conversationId);
     if (!opened || opened.fromSeq === LATEST_SEQ) {
       return;
+    }
+    // A chat that is left open in a pocket gets its line above what arrives meanwhile.
+    if (!selectIsInFront(store.getState())) {
+      opened.firstUnreadId = await readFirstUnreadId(db, conversationId);
     }
     const stretch = await readStretch(db, opened);
     const shown = selectThread(store.getState(), conversationId);
