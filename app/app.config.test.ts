@@ -130,6 +130,10 @@ describe('the Android manifest', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
+  it('does not mirror the screens on a phone set to Arabic or Hebrew', () => {
+    expect(application.$['android:supportsRtl']).toBe('false');
+  });
+
   it('keeps chats behind the lock screen', () => {
     expect(activity.$['android:showWhenLocked']).toBeUndefined();
   });

@@ -57,6 +57,7 @@ const config: ExpoConfig = {
     './plugins/withPermissions.ts',
     './plugins/withNotifee.ts',
     './plugins/withCallActivity.ts',
+    './plugins/withLeftToRight.ts',
     './plugins/withTidyShares.ts',
     './plugins/withoutIosBackup.ts',
     ['expo-dev-client', {addGeneratedScheme: false}],

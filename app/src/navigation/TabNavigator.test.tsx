@@ -1,5 +1,5 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, DeviceEventEmitter} from 'react-native';
 
 import {phoneOf} from '../../testing/phone';
 import {workplaceOf} from '../../testing/realServer';
@@ -35,4 +35,16 @@ it('has a screen reader say that the phone is offline', async () => {
   phone.services.network.set({isConnected: false});
 
   await waitFor(() => expect(announce).toHaveBeenCalledWith(expect.stringMatching(/offline/)));
+});
+
+it("closes a sheet on Android's back button, and stays on its screen", async () => {
+  await openApp();
+  await userEvent.press(await screen.findByRole('button', {name: 'Settings'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Sign out'}));
+  await screen.findByRole('heading', {name: 'Sign out?'});
+
+  DeviceEventEmitter.emit('hardwareBackPress');
+
+  await waitFor(() => expect(screen.queryByRole('heading', {name: 'Sign out?'})).toBeNull());
+  expect(screen.getByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
 });

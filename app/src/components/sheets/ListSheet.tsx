@@ -51,7 +51,8 @@ export function ListSheet<Item>({
               {header}
             </View>
           }
-          contentContainerStyle={[styles.content, {paddingBottom: footerHeight}]}
+          ListFooterComponent={<View style={{height: footerHeight}} />}
+          contentContainerStyle={styles.content}
         />
         <View
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

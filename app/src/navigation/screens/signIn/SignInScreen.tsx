@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {TextField} from '../../../components/input/TextField';
 import {Text} from '../../../components/text/Text';
 import {useRuntime} from '../../../contexts/RuntimeContext';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {ensurePermission} from '../../../permissions/ensurePermission';
 import {selectSessionEnd} from '../../../redux/accountSlice';
 import {useAppSelector} from '../../../redux/hooks';
@@ -17,11 +18,16 @@ import {PhoneField} from './components/PhoneField';
 import {SessionEndNotice} from './components/SessionEndNotice';
 import {useSignInForm} from './useSignInForm';
 
+const EXPLANATION = 'Enter the company ID from your invitation and your mobile number.';
+/** With large text, the fields and their errors need the room. */
+const SHORT_EXPLANATION = 'The company ID is in your invitation.';
+
 export function SignInScreen({navigation, route}: SignedOutScreenProps<'SignIn'>): ReactNode {
   const runtime = useRuntime();
   const end = useAppSelector(selectSessionEnd);
   const form = useSignInForm({navigation, route});
   const errors = form.submitCount > 0 ? form.errors : {};
+  const isLargeText = useIsLargeText();
   const numberInput = useRef<TextInput>(null);
 
   function changeCompanyCode(typed: string): void {
@@ -40,9 +46,9 @@ export function SignInScreen({navigation, route}: SignedOutScreenProps<'SignIn'>
   return (
     <FirstRunPage
       ground="lilacGround"
-      picture={<Logo />}
+      picture={isLargeText ? null : <Logo />}
       title="Welcome to Earshot"
-      explanation="Enter the company ID from your invitation and your mobile number."
+      explanation={isLargeText ? SHORT_EXPLANATION : EXPLANATION}
       footer={
         <>
           <Button label="Send code" busy={form.isSubmitting} onPress={form.submitForm} />

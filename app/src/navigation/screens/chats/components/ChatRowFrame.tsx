@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 12, paddingHorizontal: SIZES.gutter, paddingVertical: 11},
   lines: {flex: 1, justifyContent: 'center', gap: 1},
   line: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  title: {flex: 1},
+  title: {flex: 1, minWidth: 0},
 });

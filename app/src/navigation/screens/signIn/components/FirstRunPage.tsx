@@ -4,7 +4,6 @@ import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from '../../../../components/text/Text';
-import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import type {ColorName} from '../../../../theme/colors';
 import {SIZES} from '../../../../theme/sizes';
 import {useColors} from '../../../../theme/useColors';
@@ -29,7 +28,7 @@ export function FirstRunPage(props: FirstRunPageProps): ReactNode {
   const backgroundColor = useColors()[ground];
   const {top, bottom} = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const fieldsNeedRoom = useIsLargeText() && children !== undefined;
+
   return (
     <View style={[styles.page, {backgroundColor, paddingTop: top}]}>
       {header && <View style={styles.header}>{header}</View>}
@@ -38,7 +37,7 @@ export function FirstRunPage(props: FirstRunPageProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         <View style={styles.spaceAbove} />
-        {!fieldsNeedRoom && <View style={styles.picture}>{picture}</View>}
+        {picture !== null && <View style={styles.picture}>{picture}</View>}
         <Text role="heading" variant="pageTitle" centered>
           {title}
         </Text>

@@ -8,6 +8,7 @@ import {Text} from '../../../../components/text/Text';
 import {callingCodeOf, flagOf} from '../../../../signIn/countries';
 import {type TypedNumber, formatTypedNumber} from '../../../../signIn/typedNumber';
 import {RADII} from '../../../../theme/sizes';
+import {MAX_TEXT_SCALE} from '../../../../theme/typography';
 import {useColors} from '../../../../theme/useColors';
 
 interface PhoneFieldProps extends Pick<TextFieldProps, 'error' | 'onSubmitEditing' | 'ref'> {
@@ -23,6 +24,7 @@ export function PhoneField({value, onChange, onPickCountry, ...props}: PhoneFiel
     <TextField
       {...props}
       label="Mobile number"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE.compact}
       inputMode="tel"
       autoComplete="tel"
       value={value.number}

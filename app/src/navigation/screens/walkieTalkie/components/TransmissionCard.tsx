@@ -36,7 +36,7 @@ export function TransmissionCard({transmission, onReport}: TransmissionCardProps
         <PersonAvatar employeeId={speakerId} size={40} />
         <View style={styles.texts}>
           <View style={styles.nameLine}>
-            <Text variant="button" numberOfLines={1} style={styles.texts}>
+            <Text variant="button" numberOfLines={2} style={styles.texts}>
               {name}
             </Text>
             {isEmergency && <Badge label="Emergency" tone="danger" />}
