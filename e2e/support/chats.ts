@@ -7,7 +7,7 @@ const HOLD_MS = 900;
 
 export const LONG_NAME = 'Maximiliana Featherstonehaugh-Oyelaran de la Cruz';
 export const LONG_TITLE = 'Dangerous goods and reefer monitoring, north terminal nights';
-export const RIGHT_TO_LEFT_NAME = 'ليلى عبد الرحمن';
+const RIGHT_TO_LEFT_NAME = 'ليلى عبد الرحمن';
 
 export async function tap(phone: Page, name: string | RegExp): Promise<void> {
   await phone.getByRole('button', {name}).first().click();

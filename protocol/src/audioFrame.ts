@@ -1,7 +1,7 @@
 export const SAMPLE_RATE_HZ = 16_000;
 export const FRAME_MS = 40;
 export const FRAME_SAMPLES = (SAMPLE_RATE_HZ * FRAME_MS) / 1000;
-export const FRAME_HEADER_BYTES = 12;
+const FRAME_HEADER_BYTES = 12;
 export const MAX_AUDIO_FRAME_BYTES = 1024;
 export const CODEC_IMA_ADPCM = 1;
 

@@ -18,7 +18,7 @@ export type EventHandler<T extends ClientEventType> = (
   data: ClientEventData<T>,
 ) => Promise<void> | void;
 
-export type EventHandlers = {[T in ClientEventType]?: EventHandler<T>};
+type EventHandlers = {[T in ClientEventType]?: EventHandler<T>};
 
 /** Acts on deadlines that have passed. Every node runs it, perhaps at the same moment. */
 export interface Sweep {

@@ -8,7 +8,7 @@ import type {ChatNotices} from './chatNotices';
 import {openPushGateway} from './pushGateway';
 
 /** iOS allows a push 30 seconds in all. */
-export const AWAKE_MS = 20 * SECOND_MS;
+const AWAKE_MS = 20 * SECOND_MS;
 
 /** A push only wakes the app. What it was about then comes through the socket, as always. */
 export function followPushes(core: SessionCore, chats: ChatNotices): void {

@@ -6,7 +6,7 @@ import type {AppStore} from '../redux/store';
 /** A transfer that broke off and is worth another try. Its message is fit to show. */
 export class TransferBroken extends Error {}
 
-export function reasonOf(error: unknown): string {
+function reasonOf(error: unknown): string {
   return error instanceof TransferBroken ? error.message : failureOf(error).message;
 }
 

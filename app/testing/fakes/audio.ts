@@ -8,8 +8,6 @@ import type {
 import {durationMs, samplesIn} from '../../src/voice/samples';
 import {createSessionClaims} from '../../src/voice/sessionClaims';
 
-export type FakeAudio = ReturnType<typeof createFakeAudio>;
-
 /** An audio device on which time passes only when a test speaks or plays. */
 export function createFakeAudio() {
   return {

@@ -6,7 +6,7 @@ import type {AudioFrame, ServerEvent} from '@earshot/protocol';
 import type {Caller} from '../auth/caller';
 
 /** A phone this far behind is dropped. It syncs when it is back, so it loses nothing. */
-export const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
+const MAX_UNSENT_BYTES = 2 * 1024 * 1024;
 
 const MAX_UNANSWERED_PROBES = 5;
 

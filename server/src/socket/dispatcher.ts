@@ -8,7 +8,7 @@ import {type RawEvent, readEvent} from './readEvent';
 import {refuseEvent} from './refuseEvent';
 
 /** How much one connection may have waiting for its turn. */
-export const MAX_WAITING_BYTES = 2 * 1024 * 1024;
+const MAX_WAITING_BYTES = 2 * 1024 * 1024;
 
 /** Hands one connection's frames to the features, each feature's in the order that they came. */
 export class Dispatcher {

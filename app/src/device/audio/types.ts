@@ -7,7 +7,7 @@ export interface MicrophoneListener {
   onError(error: Error): void;
 }
 
-export interface OpenMicrophone {
+interface OpenMicrophone {
   /** Delivers what it still holds, then resolves. */
   close(): Promise<void>;
 }
