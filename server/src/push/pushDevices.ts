@@ -1,7 +1,10 @@
+import {isDeepStrictEqual} from 'node:util';
+
 import type {Message, PushDevice} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
 import {SESSION_IDLE_LIMIT_MS} from '../auth/sessions';
+import {groupRead} from '../db/groupRead';
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
 
@@ -16,11 +19,24 @@ function oldestGoodUse({clock}: Services): Date {
   return new Date(clock.now() - SESSION_IDLE_LIMIT_MS);
 }
 
+const findRegistered = groupRead((db, sessionIds) =>
+  queryRows<PushDevice & {id: string}>(
+    db,
+    `SELECT session_id AS id, ${DEVICE_FIELDS} FROM push_devices device
+     WHERE session_id = ANY($sessionIds)`,
+    {sessionIds},
+  ),
+);
+
+/** A phone registers each time that it connects, and seldom with anything new. */
 export async function registerPushDevice(
   {db, clock}: Services,
   {sessionId, employeeId}: Caller,
   device: PushDevice,
 ): Promise<void> {
+  if (isDeepStrictEqual(await findRegistered(db, sessionId), {id: sessionId, ...device})) {
+    return;
+  }
   await db.PushDevice.upsert({...device, sessionId, employeeId, updatedAt: new Date(clock.now())});
 }
 

@@ -68,7 +68,7 @@ export async function directoryPage(
   const head = await readHead(services, companyId);
   const after = cursor ? readDirectoryCursor(cursor, head) : BEFORE_EVERY_CHANGE;
   const lastChange = await findLastChange(services.db, companyId);
-  if (lastChange && lastChange.seq < after.seq) {
+  if (lastChange && lastChange.seq <= after.seq && after.employeeId === undefined) {
     return {employees: [], groups: [], cursor: writeCursor(head, head.seq), hasMore: false};
   }
   const {end, ...changes} = await directoryChangesBetween(services, companyId, after, head.seq);
