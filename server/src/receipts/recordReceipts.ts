@@ -4,7 +4,7 @@ import type {ReceiptState, TickUpdate} from '@earshot/protocol';
 
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
-import {inChangeOrder} from '../sync/changeCounter';
+import {reserveSeqs} from '../sync/changeCounter';
 import {type MovedTick, advanceTicks} from './ticks';
 
 export interface NewReceipt {
@@ -90,10 +90,12 @@ export async function recordReceipts(
   companyId: string,
   receipts: NewReceipt[],
 ): Promise<void> {
-  const {moved, marks} = await inChangeOrder(services, companyId, async (seq, transaction) => {
+  const {moved, marks} = await services.db.transaction(async transaction => {
+    // One place for the read marks, and then one for each tick that could move.
+    const seq = await reserveSeqs(services, companyId, 1 + receipts.length, transaction);
     const messageIds = await writeReceipts(services, receipts, transaction);
     return {
-      moved: await advanceTicks(services, companyId, messageIds, transaction),
+      moved: await advanceTicks(services, messageIds, seq + 1, transaction),
       marks: await moveReadMarks(services, receipts, seq, transaction),
     };
   });

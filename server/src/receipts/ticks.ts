@@ -33,17 +33,19 @@ function someoneLacks(time: 'delivered_at' | 'read_at'): string {
       AND (SELECT status FROM employees WHERE id = member.employee_id) <> 'deactivated')`;
 }
 
-/** Works out each message's tick afresh, and stores those that have moved on. None goes back. */
+/**
+ * Works out each message's tick afresh, and stores those that have moved on. None goes back.
+ * The caller has reserved a place for each, from `firstSeq` on.
+ */
 export async function advanceTicks(
   services: Services,
-  companyId: string,
   ids: string[],
+  firstSeq: number,
   transaction: Transaction,
 ): Promise<MovedTick[]> {
   if (ids.length === 0) {
     return [];
   }
-  const firstSeq = await reserveSeqs(services, companyId, ids.length, transaction);
   return queryRows(
     services.db,
     `WITH reached AS MATERIALIZED (
@@ -87,7 +89,8 @@ export async function stopWaitingForLeavers(
     transaction,
   );
   const ids = heldUp.map(message => message.id);
-  const moved = await advanceTicks(services, companyId, ids, transaction);
+  const firstSeq = await reserveSeqs(services, companyId, ids.length, transaction);
+  const moved = await advanceTicks(services, ids, firstSeq, transaction);
   const senderIds = moved.map(tick => tick.senderId);
   askToSync(services, companyId, senderIds, transaction);
 }
