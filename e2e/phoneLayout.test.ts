@@ -70,6 +70,18 @@ it('keeps a sheet clear of the home bar', async () => {
     .toBeLessThan(PHONE_SIZE.height - INSETS.bottom);
 });
 
+it('opens a sheet in full with text at 200%', async () => {
+  const phone = await openReadChat();
+  await phone.evaluate(`document.documentElement.style.fontSize = '200%'`);
+  await phone.setViewportSize({...PHONE_SIZE, width: 360});
+
+  await tap(phone, 'Attach');
+
+  await expect
+    .poll(() => bottomOf(phone.getByRole('button', {name: 'Contact'})))
+    .toBeLessThan(PHONE_SIZE.height);
+});
+
 it('opens a sheet where motion is reduced', async () => {
   const phone = await openReadChat({prepare: page => page.emulateMedia({reducedMotion: 'reduce'})});
 

@@ -31,7 +31,6 @@ export const DASHBOARD_LOOKS: Look[] = [
 
 /** Time for a sheet or a list to find its place again. */
 const SETTLE_MS = 400;
-const INSETS_MS = 200;
 
 /** Shades the system's bars, so that anything under them stands out. */
 const SYSTEM_BARS = `html::after {
@@ -64,9 +63,10 @@ export async function capture(
   async function show({colorScheme, width, height, insets, textPercent}: Look): Promise<void> {
     await page.emulateMedia({colorScheme});
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: insets ?? {}});
-    // An open sheet loses its place if the insets and the window change at once.
-    await page.waitForTimeout(INSETS_MS);
     await page.evaluate(`document.documentElement.style.fontSize = '${textPercent ?? 100}%'`);
+    // An open sheet can lose its place when all this changes at once. A second resize restores it.
+    await page.setViewportSize({width, height: height + 1});
+    await page.waitForTimeout(SETTLE_MS);
     await page.setViewportSize({width, height});
   }
 

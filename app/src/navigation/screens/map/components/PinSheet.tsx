@@ -1,20 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {Tappable} from '../../../../components/buttons/Tappable';
-import {Icon, type IconName} from '../../../../components/icons/Icon';
+import {ActionTiles, type TileAction} from '../../../../components/buttons/ActionTiles';
 import {Choice} from '../../../../components/sheets/Choice';
 import {Sheet} from '../../../../components/sheets/Sheet';
-import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
 import {useAttempt} from '../../../../hooks/useAttempt';
 import {useNow} from '../../../../hooks/useNow';
 import {useOpenLink} from '../../../../hooks/useOpenLink';
 import {type Pin, pinAge} from '../../../../location/pins';
 import {accuracy} from '../../../../location/words';
-import {RADII} from '../../../../theme/sizes';
-import {useColors} from '../../../../theme/useColors';
 import {useOpenDirectChat} from '../../directory/useOpenDirectChat';
 import {useOpenWalkieTalkie} from '../../walkieTalkie/useOpenWalkieTalkie';
 import {PinRow} from './PinRow';
@@ -31,7 +27,6 @@ export function PinSheet({pin, onClose}: PinSheetProps): ReactNode {
   const openChat = useOpenDirectChat();
   const openLink = useOpenLink();
   const openWalkieTalkie = useOpenWalkieTalkie();
-  const backgroundColor = useColors().slateTint;
   const {id, employeeId, conversationId} = pin;
   const details = [pinAge(pin, useNow()), accuracy(pin)].filter(Boolean).join('\n');
 
@@ -40,7 +35,7 @@ export function PinSheet({pin, onClose}: PinSheetProps): ReactNode {
     attempt(calls.place(employeeId));
   }
 
-  const ways: {label: string; icon: IconName; onPress(): void}[] = [
+  const ways: TileAction[] = [
     {label: 'Message', icon: 'chatbubble', onPress: () => openChat(employeeId)},
     {label: 'Call', icon: 'call', onPress: call},
     {label: 'Walkie-talkie', icon: 'radio', onPress: () => openWalkieTalkie({employeeId})},
@@ -49,18 +44,7 @@ export function PinSheet({pin, onClose}: PinSheetProps): ReactNode {
   return (
     <Sheet onClose={onClose}>
       <PinRow pin={pin} subtitle={details} lines={0} style={styles.who} />
-      {employeeId !== ownId && (
-        <View style={styles.ways}>
-          {ways.map(({label, icon, onPress}) => (
-            <Tappable key={label} onPress={onPress} style={[styles.way, {backgroundColor}]}>
-              <Icon name={icon} color="accent" />
-              <Text variant="badge" weight="medium" centered>
-                {label}
-              </Text>
-            </Tappable>
-          ))}
-        </View>
-      )}
+      {employeeId !== ownId && <ActionTiles actions={ways} fill="slateTint" />}
       {conversationId && (
         <Choice
           title="Show in chat"
@@ -81,6 +65,4 @@ export function PinSheet({pin, onClose}: PinSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   who: {paddingHorizontal: 0, paddingVertical: 4},
-  ways: {flexDirection: 'row', gap: 8},
-  way: {flex: 1, alignItems: 'center', gap: 6, borderRadius: RADII.button, paddingVertical: 14},
 });
