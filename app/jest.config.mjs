@@ -1,3 +1,5 @@
+import process from 'node:process';
+
 // Keeps Node's own fetch, so that the app under test can reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
