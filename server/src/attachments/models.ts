@@ -1,18 +1,10 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {AttachmentSource} from '@earshot/protocol';
 
-export interface AttachmentRow extends Model<
-  InferAttributes<AttachmentRow>,
-  InferCreationAttributes<AttachmentRow>
-> {
+import type {Row} from '../db/row';
+
+export interface AttachmentRow extends Row<AttachmentRow> {
   id: string;
   companyId: string;
   uploaderId: string;
@@ -32,10 +24,7 @@ export interface AttachmentRow extends Model<
 }
 
 /** A file that no attachment points to: one that is still being written, or one that is done with. */
-interface StrayFileRow extends Model<
-  InferAttributes<StrayFileRow>,
-  InferCreationAttributes<StrayFileRow>
-> {
+interface StrayFileRow extends Row<StrayFileRow> {
   storageKey: string;
   removeAt: Date;
 }

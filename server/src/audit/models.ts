@@ -1,17 +1,8 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
-interface AuditEntryRow extends Model<
-  InferAttributes<AuditEntryRow>,
-  InferCreationAttributes<AuditEntryRow>
-> {
+import type {Row} from '../db/row';
+
+interface AuditEntryRow extends Row<AuditEntryRow> {
   id: CreationOptional<string>;
   companyId: string;
   actorId: string;

@@ -1,17 +1,8 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
-interface SessionRow extends Model<
-  InferAttributes<SessionRow>,
-  InferCreationAttributes<SessionRow>
-> {
+import type {Row} from '../db/row';
+
+interface SessionRow extends Row<SessionRow> {
   id: CreationOptional<string>;
   employeeId: string;
   tokenHash: Buffer;
@@ -21,7 +12,7 @@ interface SessionRow extends Model<
   revokedAt: Date | null;
 }
 
-export interface CodeRow extends Model<InferAttributes<CodeRow>, InferCreationAttributes<CodeRow>> {
+export interface CodeRow extends Row<CodeRow> {
   id: CreationOptional<string>;
   scope: string;
   phoneE164: string;
@@ -30,10 +21,7 @@ export interface CodeRow extends Model<InferAttributes<CodeRow>, InferCreationAt
   createdAt: Date;
 }
 
-interface WrongTriesRow extends Model<
-  InferAttributes<WrongTriesRow>,
-  InferCreationAttributes<WrongTriesRow>
-> {
+interface WrongTriesRow extends Row<WrongTriesRow> {
   scope: string;
   phoneE164: string;
   count: number;

@@ -1,19 +1,10 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {CallEndReason, CallState, MicrophoneState} from '@earshot/protocol';
 
-export interface CallRecordRow extends Model<
-  InferAttributes<CallRecordRow>,
-  InferCreationAttributes<CallRecordRow>
-> {
+import type {Row} from '../db/row';
+
+export interface CallRecordRow extends Row<CallRecordRow> {
   id: string;
   companyId: string;
   callerId: string;
@@ -30,10 +21,7 @@ export interface CallRecordRow extends Model<
 }
 
 /** One person's place in a call that is ringing or connected. Whoever has a seat is busy. */
-export interface CallSeatRow extends Model<
-  InferAttributes<CallSeatRow>,
-  InferCreationAttributes<CallSeatRow>
-> {
+export interface CallSeatRow extends Row<CallSeatRow> {
   employeeId: string;
   companyId: string;
   callId: string;

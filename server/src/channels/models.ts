@@ -2,7 +2,6 @@ import {
   type CreationOptional,
   DataTypes,
   type InferAttributes,
-  type InferCreationAttributes,
   type Model,
   type ModelStatic,
   type Sequelize,
@@ -10,10 +9,9 @@ import {
 
 import type {PttChannel} from '@earshot/protocol';
 
-export interface ChannelRow extends Model<
-  InferAttributes<ChannelRow>,
-  InferCreationAttributes<ChannelRow>
-> {
+import type {Row} from '../db/row';
+
+export interface ChannelRow extends Row<ChannelRow> {
   id: CreationOptional<string>;
   companyId: string;
   kind: PttChannel['kind'];

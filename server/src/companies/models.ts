@@ -1,19 +1,10 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {Company} from '@earshot/protocol';
 
-export interface CompanyRow extends Model<
-  InferAttributes<CompanyRow>,
-  InferCreationAttributes<CompanyRow>
-> {
+import type {Row} from '../db/row';
+
+export interface CompanyRow extends Row<CompanyRow> {
   id: string;
   code: string;
   name: string;

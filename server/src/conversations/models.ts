@@ -1,21 +1,13 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {ConversationKind} from '@earshot/protocol';
+
+import type {Row} from '../db/row';
 
 /** A bigint is written as a number and read back as a string. */
 export type StoredSeq = number | string;
 
-export interface ConversationRow extends Model<
-  InferAttributes<ConversationRow>,
-  InferCreationAttributes<ConversationRow>
-> {
+interface ConversationRow extends Row<ConversationRow> {
   id: string;
   companyId: string;
   kind: ConversationKind;
@@ -28,10 +20,7 @@ export interface ConversationRow extends Model<
 }
 
 /** The row outlives the membership, so that a sync can tell the leaver's phones. */
-export interface ConversationMemberRow extends Model<
-  InferAttributes<ConversationMemberRow>,
-  InferCreationAttributes<ConversationMemberRow>
-> {
+interface ConversationMemberRow extends Row<ConversationMemberRow> {
   conversationId: string;
   employeeId: string;
   joinedSeq: StoredSeq;

@@ -1,17 +1,8 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
-interface DeletionRequestRow extends Model<
-  InferAttributes<DeletionRequestRow>,
-  InferCreationAttributes<DeletionRequestRow>
-> {
+import type {Row} from '../db/row';
+
+interface DeletionRequestRow extends Row<DeletionRequestRow> {
   id: CreationOptional<string>;
   companyId: string;
   employeeId: string;

@@ -1,18 +1,10 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {SourceKind} from '@earshot/protocol';
 
-export interface SourceRow extends Model<
-  InferAttributes<SourceRow>,
-  InferCreationAttributes<SourceRow>
-> {
+import type {Row} from '../db/row';
+
+export interface SourceRow extends Row<SourceRow> {
   id: string;
   companyId: string;
   name: string;
@@ -27,10 +19,7 @@ export interface SourceRow extends Model<
   revision: number;
 }
 
-export interface CredentialRow extends Model<
-  InferAttributes<CredentialRow>,
-  InferCreationAttributes<CredentialRow>
-> {
+export interface CredentialRow extends Row<CredentialRow> {
   employeeId: string;
   sourceId: string;
   sourceRevision: number;

@@ -1,19 +1,10 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {EmployeeStatus, Role} from '@earshot/protocol';
 
-export interface EmployeeRow extends Model<
-  InferAttributes<EmployeeRow>,
-  InferCreationAttributes<EmployeeRow>
-> {
+import type {Row} from '../db/row';
+
+export interface EmployeeRow extends Row<EmployeeRow> {
   id: CreationOptional<string>;
   companyId: string;
   phoneE164: string;

@@ -1,16 +1,8 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
-export interface LocationShareRow extends Model<
-  InferAttributes<LocationShareRow>,
-  InferCreationAttributes<LocationShareRow>
-> {
+import type {Row} from '../db/row';
+
+export interface LocationShareRow extends Row<LocationShareRow> {
   employeeId: string;
   companyId: string;
   /** The phone that shares, or last did. */

@@ -1,20 +1,11 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {MessageKind, Tick} from '@earshot/protocol';
 
 import type {StoredSeq} from '../conversations/models';
+import type {Row} from '../db/row';
 
-export interface MessageRow extends Model<
-  InferAttributes<MessageRow>,
-  InferCreationAttributes<MessageRow>
-> {
+export interface MessageRow extends Row<MessageRow> {
   id: string;
   conversationId: string;
   senderId: string;

@@ -1,18 +1,10 @@
-import {
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {PushDevice} from '@earshot/protocol';
 
-interface PushDeviceRow
-  extends
-    PushDevice,
-    Model<InferAttributes<PushDeviceRow>, InferCreationAttributes<PushDeviceRow>> {
+import type {Row} from '../db/row';
+
+interface PushDeviceRow extends PushDevice, Row<PushDeviceRow> {
   sessionId: string;
   employeeId: string;
   updatedAt: Date;

@@ -1,19 +1,10 @@
-import {
-  type CreationOptional,
-  DataTypes,
-  type InferAttributes,
-  type InferCreationAttributes,
-  type Model,
-  type ModelStatic,
-  type Sequelize,
-} from 'sequelize';
+import {type CreationOptional, DataTypes, type ModelStatic, type Sequelize} from 'sequelize';
 
 import type {InvitationState} from '@earshot/protocol';
 
-interface InvitationRow extends Model<
-  InferAttributes<InvitationRow>,
-  InferCreationAttributes<InvitationRow>
-> {
+import type {Row} from '../db/row';
+
+interface InvitationRow extends Row<InvitationRow> {
   /** New each time it is queued, so that a send still under way cannot settle its successor. */
   id: CreationOptional<string>;
   companyId: string;
@@ -24,7 +15,7 @@ interface InvitationRow extends Model<
   changedAt: Date;
 }
 
-interface TallyRow extends Model<InferAttributes<TallyRow>, InferCreationAttributes<TallyRow>> {
+interface TallyRow extends Row<TallyRow> {
   key: string;
   expiresAt: Date;
   count: number;
