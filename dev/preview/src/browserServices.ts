@@ -1,4 +1,4 @@
-import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import {clock} from '@earshot/app/src/device/clock';
 import {foreground} from '@earshot/app/src/device/foreground';

@@ -1,4 +1,4 @@
 // The build of sql.js that needs no WebAssembly file served beside it.
-declare module 'sql.js/dist/sql-asm-memory-growth.js' {
+declare module 'sql.js/dist/sql-wasm-inline.js' {
   export {default} from 'sql.js';
 }
