@@ -3,6 +3,7 @@ import {useDispatch} from 'react-redux';
 
 import {useServices} from '../../contexts/RuntimeContext';
 import type {PermissionKind} from '../../device/types';
+import {useAttempt} from '../../hooks/useAttempt';
 import {useAppSelector} from '../../redux/hooks';
 import {refusalDismissed, selectRefusedPermission} from '../../redux/permissionSlice';
 import {Button} from '../buttons/Button';
@@ -35,6 +36,7 @@ const EXPLANATIONS: Record<PermissionKind, {title: string; purpose: string}> = {
 export function PermissionSheet(): ReactNode {
   const dispatch = useDispatch();
   const {permissions} = useServices();
+  const attempt = useAttempt();
   const kind = useAppSelector(selectRefusedPermission);
   if (!kind) {
     return null;
@@ -45,9 +47,9 @@ export function PermissionSheet(): ReactNode {
     dispatch(refusalDismissed());
   }
 
-  async function openSettings(): Promise<void> {
+  function openSettings(): void {
     close();
-    await permissions.openSettings();
+    attempt(permissions.openSettings());
   }
 
   return (

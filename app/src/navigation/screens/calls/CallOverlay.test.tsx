@@ -1,4 +1,4 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen, userEvent, waitFor} from '@testing-library/react-native';
 
 import {RING_TIMEOUT_MS, SECOND_MS} from '@earshot/protocol';
 
@@ -119,6 +119,18 @@ it('calls again after a decline', async () => {
   await press('Call again');
 
   expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
+});
+
+it('says so when Accept fails to ask for the microphone', async () => {
+  const {ben} = await anaRingingBen();
+  jest.spyOn(ben.services.permissions, 'has').mockRejectedValue(new Error('No activity'));
+  renderApp(ben);
+
+  await press('Accept');
+
+  await waitFor(() =>
+    expect(ben.services.toast.shown).toEqual(['Something went wrong. Try again.']),
+  );
 });
 
 describe('with no microphone permission', () => {

@@ -7,6 +7,7 @@ import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../contexts/SessionContext';
 import {stopwatch} from '../../../format/time';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useAttempt} from '../../../hooks/useAttempt';
 import {useOpenDirectChat} from '../directory/useOpenDirectChat';
 import {CallButton} from './components/CallButton';
 import {CallPage} from './components/CallPage';
@@ -19,6 +20,7 @@ export function EndedCallScreen({
   call: {peerId, outcome, lastedMs},
 }: EndedCallScreenProps): ReactNode {
   const {calls} = useSession();
+  const attempt = useAttempt();
   const openDirectChat = useOpenDirectChat();
   const {title, advice} = OUTCOME_WORDS[outcome];
   useAnnouncement(title);
@@ -39,7 +41,7 @@ export function EndedCallScreen({
             label="Call again"
             icon="call"
             look="pickUp"
-            onPress={() => calls.place(peerId)}
+            onPress={() => attempt(calls.place(peerId))}
           />
           <CallButton label="Close" icon="close" onPress={calls.minimise} />
         </>

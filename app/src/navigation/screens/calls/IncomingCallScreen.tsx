@@ -1,10 +1,12 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {jobAndTeam} from '@earshot/protocol';
+
 import {Icon} from '../../../components/icons/Icon';
 import {Text} from '../../../components/text/Text';
 import {useSession} from '../../../contexts/SessionContext';
-import {jobAndTeam} from '../../../format/people';
+import {useAttempt} from '../../../hooks/useAttempt';
 import {selectEmployee} from '../../../redux/directorySlice';
 import {useAppSelector} from '../../../redux/hooks';
 import {CallButton} from './components/CallButton';
@@ -16,6 +18,7 @@ interface IncomingCallScreenProps {
 
 export function IncomingCallScreen({peerId}: IncomingCallScreenProps): ReactNode {
   const {calls} = useSession();
+  const attempt = useAttempt();
   const caller = useAppSelector(state => selectEmployee(state, peerId));
   const job = caller ? jobAndTeam(caller) : '';
 
@@ -26,7 +29,12 @@ export function IncomingCallScreen({peerId}: IncomingCallScreenProps): ReactNode
       controls={
         <>
           <CallButton label="Decline" icon="call" look="hangUp" onPress={calls.hangUp} />
-          <CallButton label="Accept" icon="call" look="pickUp" onPress={calls.accept} />
+          <CallButton
+            label="Accept"
+            icon="call"
+            look="pickUp"
+            onPress={() => attempt(calls.accept())}
+          />
         </>
       }>
       <View style={styles.details}>

@@ -17,7 +17,11 @@ export function useOlderMessages(conversationId: string): OlderMessagesLoader {
   const isOnline = useAppSelector(selectIsOnline);
   const {run, isBusy, error} = useAction(() => threads.loadOlder(conversationId));
 
-  const retryIfFailed = useEffectEvent(() => error !== null && run());
+  const retryIfFailed = useEffectEvent(() => {
+    if (error !== null) {
+      void run();
+    }
+  });
   useEffect(() => {
     if (isOnline) {
       retryIfFailed();

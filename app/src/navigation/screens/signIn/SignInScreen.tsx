@@ -6,6 +6,7 @@ import {IconButton} from '../../../components/buttons/IconButton';
 import {TextField} from '../../../components/input/TextField';
 import {Text} from '../../../components/text/Text';
 import {useRuntime} from '../../../contexts/RuntimeContext';
+import {useAttempt} from '../../../hooks/useAttempt';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {ensurePermission} from '../../../permissions/ensurePermission';
 import {selectSessionEnd} from '../../../redux/accountSlice';
@@ -24,6 +25,7 @@ const SHORT_EXPLANATION = 'The company ID is in your invitation.';
 
 export function SignInScreen({navigation, route}: SignedOutScreenProps<'SignIn'>): ReactNode {
   const runtime = useRuntime();
+  const attempt = useAttempt();
   const end = useAppSelector(selectSessionEnd);
   const form = useSignInForm({navigation, route});
   const errors = form.submitCount > 0 ? form.errors : {};
@@ -71,7 +73,12 @@ export function SignInScreen({navigation, route}: SignedOutScreenProps<'SignIn'>
         onChangeText={changeCompanyCode}
         onSubmitEditing={() => numberInput.current?.focus()}
         accessory={
-          <IconButton icon="qr-code-outline" label="Scan QR code" color="slate" onPress={scan} />
+          <IconButton
+            icon="qr-code-outline"
+            label="Scan QR code"
+            color="slate"
+            onPress={() => attempt(scan())}
+          />
         }
         style={styles.companyCode}
       />

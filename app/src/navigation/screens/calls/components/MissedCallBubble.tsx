@@ -6,6 +6,7 @@ import {IconTile} from '../../../../components/icons/IconTile';
 import {Text} from '../../../../components/text/Text';
 import {useSession} from '../../../../contexts/SessionContext';
 import {timeOfDay} from '../../../../format/time';
+import {useAttempt} from '../../../../hooks/useAttempt';
 import type {ChatMessage} from '../../../../messenger/types';
 import {selectChat} from '../../../../redux/chatsSlice';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -18,6 +19,7 @@ interface MissedCallBubbleProps {
 
 export function MissedCallBubble({message}: MissedCallBubbleProps): ReactNode {
   const {calls, employeeId} = useSession();
+  const attempt = useAttempt();
   const backgroundColor = useColors().card;
   const peerId = useAppSelector(state =>
     selectChat(state, message.conversationId)?.memberIds.find(id => id !== employeeId),
@@ -29,7 +31,7 @@ export function MissedCallBubble({message}: MissedCallBubbleProps): ReactNode {
   return (
     <Tappable
       aria-label={`Missed call, ${time}. ${action}`}
-      onPress={() => peerId && calls.place(peerId)}
+      onPress={() => peerId && attempt(calls.place(peerId))}
       style={[styles.bubble, {backgroundColor}]}>
       <IconTile icon="call" tone={isOwn ? 'slate' : 'danger'} size={40} />
       <View style={styles.texts}>

@@ -24,9 +24,9 @@ export function DocumentSourceSheet({
   const {navigate} = useNavigation();
   const {pickDocument} = useAttachActions(conversationId);
 
-  async function pickFromPhone(): Promise<void> {
+  function pickFromPhone(): void {
     onClose();
-    await pickDocument();
+    pickDocument();
   }
 
   function browse(source: DocumentSource): void {

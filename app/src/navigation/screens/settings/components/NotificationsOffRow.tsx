@@ -1,6 +1,7 @@
 import {type ReactNode, useEffect, useState} from 'react';
 
 import {useRuntime} from '../../../../contexts/RuntimeContext';
+import {useAttempt} from '../../../../hooks/useAttempt';
 import {ensurePermission} from '../../../../permissions/ensurePermission';
 import {selectIsInFront} from '../../../../redux/connectionSlice';
 import {useAppSelector} from '../../../../redux/hooks';
@@ -9,6 +10,7 @@ import {SettingsRow} from './SettingsRow';
 /** The way back for someone who skipped notifications on the first run. */
 export function NotificationsOffRow(): ReactNode {
   const runtime = useRuntime();
+  const attempt = useAttempt();
   const isInFront = useAppSelector(selectIsInFront);
   const [areAllowed, setAreAllowed] = useState(true);
 
@@ -27,7 +29,7 @@ export function NotificationsOffRow(): ReactNode {
       tone="waiting"
       title="Turn on notifications"
       subtitle="You may be missing calls"
-      onPress={async () => setAreAllowed(await ensurePermission(runtime, 'notifications'))}
+      onPress={() => attempt(ensurePermission(runtime, 'notifications').then(setAreAllowed))}
     />
   );
 }
