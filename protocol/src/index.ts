@@ -12,6 +12,7 @@ export * from './events';
 export * from './fields';
 export * from './foldForSearch';
 export * from './groups';
+export * from './jobAndTeam';
 export * from './limits';
 export * from './locations';
 export * from './messages';

@@ -2,11 +2,6 @@ import type {Employee, Presence} from '@earshot/protocol';
 
 import {type Time, timeAgo} from './time';
 
-/** "Crane operator · Quay 4" */
-export function jobAndTeam({jobTitle, team}: Pick<Employee, 'jobTitle' | 'team'>): string {
-  return [jobTitle, team].filter(Boolean).join(' · ');
-}
-
 export function firstName(fullName: string): string {
   return fullName.replace(/ .*/, '');
 }
@@ -17,7 +12,11 @@ export function memberCount(count: number): string {
 }
 
 /** "Online" or "Last seen 5 min ago", and nothing while this phone cannot know. */
-export function whereabouts(employee: Employee, presence: Presence | undefined, now: Time): string {
+export function presenceText(
+  employee: Employee,
+  presence: Presence | undefined,
+  now: Time,
+): string {
   if (presence?.isOnline) {
     return 'Online';
   }

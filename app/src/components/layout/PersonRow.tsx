@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {jobAndTeam} from '../../format/people';
+import {jobAndTeam} from '@earshot/protocol';
+
 import {selectEmployee, selectEmployeeName} from '../../redux/directorySlice';
 import {useAppSelector} from '../../redux/hooks';
 import {Badge} from '../indicators/Badge';

@@ -1,9 +1,8 @@
 import {Badge, Box, Group, Table, Text} from '@mantine/core';
 import type {ReactElement} from 'react';
 
-import {type StaffPreviewRow, formatPhoneNumber} from '@earshot/protocol';
+import {type StaffPreviewRow, formatPhoneNumber, jobAndTeam} from '@earshot/protocol';
 
-import {jobAndTeam} from '../../text/people';
 import {OUTCOME_TONES, resultsOf} from './outcomes';
 
 interface Props {

@@ -1,7 +1,7 @@
 import {Button, Checkbox, Group, Input, Select, SimpleGrid, Stack, Text} from '@mantine/core';
 import {type ReactElement, type ReactNode, useMemo, useRef, useState} from 'react';
 
-import type {Employee} from '@earshot/protocol';
+import {type Employee, jobAndTeam} from '@earshot/protocol';
 
 import {Pager} from '../../components/Pager';
 import {Person} from '../../components/Person';
@@ -10,7 +10,7 @@ import {SearchBox} from '../../components/SearchBox';
 import {usePages} from '../../hooks/usePages';
 import {useSearch} from '../../hooks/useSearch';
 import {formatCount} from '../../text/counts';
-import {jobAndTeam, teamsOf} from '../../text/people';
+import {teamsOf} from '../../text/people';
 import classes from './MemberPicker.module.css';
 
 interface Props {

@@ -1,5 +1,5 @@
 import {usePresence} from '../../../directory/usePresence';
-import {memberCount, whereabouts} from '../../../format/people';
+import {memberCount, presenceText} from '../../../format/people';
 import {useNow} from '../../../hooks/useNow';
 import type {Chat} from '../../../messenger/types';
 import {useMembers} from '../directory/useMembers';
@@ -13,5 +13,5 @@ export function useChatSubtitle(chat: Chat): string {
     return memberCount(members.length);
   }
   const peer = members.find(member => member.id === chat.peerId);
-  return peer ? whereabouts(peer, presence, now) : '';
+  return peer ? presenceText(peer, presence, now) : '';
 }

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {directConversationId, formatPhoneNumber} from '@earshot/protocol';
+import {directConversationId, formatPhoneNumber, jobAndTeam} from '@earshot/protocol';
 
 import {Icon} from '../../../components/icons/Icon';
 import {Badge} from '../../../components/indicators/Badge';
@@ -13,7 +13,7 @@ import {StackPage} from '../../../components/layout/StackPage';
 import {EmptyState} from '../../../components/states/EmptyState';
 import {useSession} from '../../../contexts/SessionContext';
 import {usePresence} from '../../../directory/usePresence';
-import {jobAndTeam, whereabouts} from '../../../format/people';
+import {presenceText} from '../../../format/people';
 import {useNow} from '../../../hooks/useNow';
 import {useOpenLink} from '../../../hooks/useOpenLink';
 import {selectChat} from '../../../redux/chatsSlice';
@@ -43,7 +43,7 @@ export function ProfileScreen({route}: ScreenProps<'Profile'>): ReactNode {
     );
   }
 
-  const status = whereabouts(employee, presence, now);
+  const status = presenceText(employee, presence, now);
   return (
     <StackPage ground="backdrop">
       <PageScroll>
