@@ -1,9 +1,10 @@
-import {Menu, Table, VisuallyHidden} from '@mantine/core';
+import {Table} from '@mantine/core';
 import type {ReactElement} from 'react';
 
 import type {AdminDocumentSource} from '@earshot/protocol';
 
-import {RowMenu} from '../../components/RowMenu';
+import {EditOrDeleteMenu} from '../../components/EditOrDeleteMenu';
+import {RowMenuHeading} from '../../components/RowMenuHeading';
 import {RowTitle} from '../../components/RowTitle';
 import {KINDS} from './kinds';
 
@@ -22,9 +23,7 @@ export function SourceTable({sources, onEdit, onDelete}: Props): ReactElement {
           <Table.Th w="40%" visibleFrom="xs">
             Server
           </Table.Th>
-          <Table.Th w={44} p={0}>
-            <VisuallyHidden>Actions</VisuallyHidden>
-          </Table.Th>
+          <RowMenuHeading />
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
@@ -40,12 +39,11 @@ export function SourceTable({sources, onEdit, onDelete}: Props): ReactElement {
             </Table.Td>
             <Table.Td visibleFrom="xs">{new URL(source.address).host}</Table.Td>
             <Table.Td p={0}>
-              <RowMenu name={source.name}>
-                <Menu.Item onClick={() => onEdit(source)}>Edit</Menu.Item>
-                <Menu.Item c="danger" onClick={() => onDelete(source)}>
-                  Delete
-                </Menu.Item>
-              </RowMenu>
+              <EditOrDeleteMenu
+                name={source.name}
+                onEdit={() => onEdit(source)}
+                onDelete={() => onDelete(source)}
+              />
             </Table.Td>
           </Table.Tr>
         ))}

@@ -1,4 +1,4 @@
-import {Button, Group, Table, VisuallyHidden} from '@mantine/core';
+import {Button, Group} from '@mantine/core';
 import {type ReactElement, useState} from 'react';
 import {IoPersonAddOutline, IoSearchOutline} from 'react-icons/io5';
 import {useSearchParams} from 'react-router';
@@ -16,7 +16,7 @@ import {useSearch} from '../../hooks/useSearch';
 import {DevicesDialog} from './DevicesDialog';
 import {EditDialog} from './EditDialog';
 import type {EmployeeDialog} from './EmployeeMenu';
-import {EmployeeRow} from './EmployeeRow';
+import {EmployeeTable} from './EmployeeTable';
 import {filtersOf} from './standing';
 
 interface Props {
@@ -64,33 +64,7 @@ export function EmployeeList({employees}: Props): ReactElement {
           </Button>
         </Notice>
       ) : (
-        <Table aria-label="Employees" mt={-8}>
-          <Table.Thead>
-            <Table.Tr>
-              <Table.Th>Name</Table.Th>
-              <Table.Th visibleFrom="xs" w={160}>
-                Mobile
-              </Table.Th>
-              <Table.Th visibleFrom="lg" w="16%">
-                Team
-              </Table.Th>
-              <Table.Th visibleFrom="xs" w={{base: 120, md: 184}}>
-                Status
-              </Table.Th>
-              <Table.Th visibleFrom="md" w={112}>
-                Last seen
-              </Table.Th>
-              <Table.Th w={44} p={0}>
-                <VisuallyHidden>Actions</VisuallyHidden>
-              </Table.Th>
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody>
-            {pages.rows.map(employee => (
-              <EmployeeRow key={employee.id} employee={employee} onOpen={setDialog} />
-            ))}
-          </Table.Tbody>
-        </Table>
+        <EmployeeTable employees={pages.rows} onOpen={setDialog} />
       )}
       {employees.length === 1 && shown.length === 1 ? (
         <Notice

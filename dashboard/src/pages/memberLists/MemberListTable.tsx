@@ -1,10 +1,11 @@
-import {Avatar, Group, Menu, Table, VisuallyHidden} from '@mantine/core';
+import {Avatar, Group, Table} from '@mantine/core';
 import {type ReactElement, useMemo} from 'react';
 import type {IconType} from 'react-icons';
 
+import {EditOrDeleteMenu} from '../../components/EditOrDeleteMenu';
 import {Pager} from '../../components/Pager';
 import {PersonAvatar} from '../../components/PersonAvatar';
-import {RowMenu} from '../../components/RowMenu';
+import {RowMenuHeading} from '../../components/RowMenuHeading';
 import {RowTitle} from '../../components/RowTitle';
 import {usePages} from '../../hooks/usePages';
 import {countOf} from '../../text/counts';
@@ -41,9 +42,7 @@ export function MemberListTable<List extends {id: string; name: string; memberId
           <Table.Tr>
             <Table.Th>Name</Table.Th>
             <Table.Th w="40%">Members</Table.Th>
-            <Table.Th w={44} p={0}>
-              <VisuallyHidden>Actions</VisuallyHidden>
-            </Table.Th>
+            <RowMenuHeading />
           </Table.Tr>
         </Table.Thead>
         <Table.Tbody>
@@ -70,12 +69,11 @@ export function MemberListTable<List extends {id: string; name: string; memberId
                 </Group>
               </Table.Td>
               <Table.Td p={0}>
-                <RowMenu name={list.name}>
-                  <Menu.Item onClick={() => onEdit(list)}>Edit</Menu.Item>
-                  <Menu.Item c="danger" onClick={() => onDelete(list)}>
-                    Delete
-                  </Menu.Item>
-                </RowMenu>
+                <EditOrDeleteMenu
+                  name={list.name}
+                  onEdit={() => onEdit(list)}
+                  onDelete={() => onDelete(list)}
+                />
               </Table.Td>
             </Table.Tr>
           ))}
