@@ -3,7 +3,8 @@ import {expect, it} from 'vitest';
 
 import {type Person, companyOf} from '@earshot/server/testing/company';
 
-import {callFromDirectory, pressButton} from './support/calls';
+import {callFromDirectory} from './support/calls';
+import {press} from './support/controls';
 import {openPhoneOf} from './support/phone';
 import {type Recording, speakInto} from './support/speech';
 import {shareHeard} from './support/speechMatch';
@@ -30,7 +31,7 @@ async function anaTalkingToBen() {
     phoneSaying(people[1], 'boiler'),
   ]);
   await callFromDirectory(ana, 'Ben Okoro');
-  await pressButton(ben, 'Accept');
+  await press(ben, 'Accept');
   await ana.getByText(/^0:\d\d$/).waitFor();
   return {ana, ben};
 }
@@ -67,7 +68,7 @@ it('carries two voices in opposite directions at once', async () => {
 it('is silent in one direction on mute', async () => {
   const {ana, ben} = await anaTalkingToBen();
 
-  await pressButton(ana, 'Mute');
+  await press(ana, 'Mute');
 
   await ben.getByText('Ana is muted').waitFor();
   await expect.poll(() => listenTo(ben), UNTIL_THE_MACHINE_KEEPS_UP).toHaveLength(0);

@@ -4,7 +4,8 @@ import {expect, it} from 'vitest';
 import {unusedPhoneNumber} from '@earshot/server/testing/company';
 
 import {bubble, openChat, sendText, tap} from './support/chats';
-import {dashboardForThisFile, fillIn, press, rowOf} from './support/dashboard';
+import {press} from './support/controls';
+import {dashboardForThisFile, fillIn, rowOf} from './support/dashboard';
 import {signInOnPhone} from './support/phone';
 import {microphoneFlags} from './support/speech';
 import {shareHeard} from './support/speechMatch';

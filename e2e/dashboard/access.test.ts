@@ -3,12 +3,12 @@ import {describe, expect, it} from 'vitest';
 
 import {addEmployee, companyOf} from '@earshot/server/testing/company';
 
+import {press} from '../support/controls';
 import {
   accessFaults,
   chooseAction,
   chooseFile,
   dashboardForThisFile,
-  press,
   untilLoaded,
 } from '../support/dashboard';
 import {siteForThisFile} from '../support/stage';

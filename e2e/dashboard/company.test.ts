@@ -2,14 +2,8 @@ import {describe, expect, it} from 'vitest';
 
 import {addEmployee, companyOf} from '@earshot/server/testing/company';
 
-import {
-  chooseAction,
-  dashboardForThisFile,
-  fillIn,
-  press,
-  rowOf,
-  textOf,
-} from '../support/dashboard';
+import {press} from '../support/controls';
+import {chooseAction, dashboardForThisFile, fillIn, rowOf, textOf} from '../support/dashboard';
 import {siteForThisFile} from '../support/stage';
 
 const server = await siteForThisFile();

@@ -4,12 +4,12 @@ import {withSource} from '@earshot/server/src/documentSources/testing/connected'
 import {signInTo} from '@earshot/server/src/documentSources/testing/sources';
 import {companyOf} from '@earshot/server/testing/company';
 
+import {press} from '../support/controls';
 import {
   accessFaults,
   chooseAction,
   dashboardForThisFile,
   fillIn,
-  press,
   rowOf,
   textOf,
   untilLoaded,

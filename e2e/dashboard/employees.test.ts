@@ -4,12 +4,12 @@ import {describe, expect, it} from 'vitest';
 import {MAX_WRONG_CODES} from '@earshot/protocol';
 import {addEmployee, companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
 
+import {press} from '../support/controls';
 import {
   chooseAction,
   dashboardForThisFile,
   download,
   fillIn,
-  press,
   rowOf,
   textOf,
 } from '../support/dashboard';

@@ -3,12 +3,12 @@ import {describe, expect, it} from 'vitest';
 import {IMPORT_BATCH_ROWS, IMPORT_TOO_LARGE, MAX_IMPORT_BYTES} from '@earshot/protocol';
 import {companyOf} from '@earshot/server/testing/company';
 
+import {press} from '../support/controls';
 import {
   chooseFile,
   dashboardForThisFile,
   download,
   dropFiles,
-  press,
   rowOf,
   textOf,
 } from '../support/dashboard';

@@ -3,11 +3,11 @@ import {describe, expect, it} from 'vitest';
 import {CODE_RESEND_WAIT_MS} from '@earshot/protocol';
 import {type Person, companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
 
+import {press} from '../support/controls';
 import {
   accessFaults,
   dashboardForThisFile,
   fillIn,
-  press,
   textOf,
   untilLoaded,
 } from '../support/dashboard';

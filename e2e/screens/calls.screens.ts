@@ -5,8 +5,9 @@ import {CALL_RECONNECT_MS, RING_TIMEOUT_MS} from '@earshot/protocol';
 import {handsetOf} from '@earshot/server/src/calls/testing/callers';
 import {addEmployee, companyOf, signIn} from '@earshot/server/testing/company';
 
-import {callFromDirectory, pressButton} from '../support/calls';
+import {callFromDirectory} from '../support/calls';
 import {capture} from '../support/capture';
+import {press} from '../support/controls';
 import {demoPerson} from '../support/demo';
 import {openPhoneOf} from '../support/phone';
 import {microphoneFlags} from '../support/speech';
@@ -26,15 +27,15 @@ it('a call from the first ring to its end', async () => {
   await capture(marek, 'calls/ringing');
   await capture(ana, 'calls/incoming');
 
-  await pressButton(ana, 'Accept');
-  await pressButton(ana, 'Mute');
+  await press(ana, 'Accept');
+  await press(ana, 'Mute');
   await capture(ana, 'calls/connected');
   await marek.getByRole('switch', {name: 'Speaker'}).click();
   await capture(marek, 'calls/other-side-muted');
 
-  await pressButton(ana, 'Minimise call');
+  await press(ana, 'Minimise call');
   await capture(ana, 'calls/minimised');
-  await pressButton(marek, 'End');
+  await press(marek, 'End');
   await capture(marek, 'calls/ended');
 });
 
@@ -48,7 +49,7 @@ it('a call on a weak link, and on hold', async () => {
   const far = await openPhoneOf(browser, marek, {serverUrl: `http://127.0.0.1:${link.port}`});
   const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
   await callFromDirectory(ana, 'Marek Nowak');
-  await pressButton(far, 'Accept');
+  await press(far, 'Accept');
   await far.getByText('Weak connection').waitFor();
   await capture(far, 'calls/weak-link');
 
@@ -56,7 +57,7 @@ it('a call on a weak link, and on hold', async () => {
   await capture(ana, 'calls/on-hold');
   await far.getByText('Ana put you on hold').waitFor();
   await capture(far, 'calls/put-on-hold');
-  await pressButton(ana, 'End');
+  await press(ana, 'End');
 });
 
 it('calls that do not go through', async () => {
@@ -74,23 +75,23 @@ it('calls that do not go through', async () => {
   lena.socket.send('call.end', otherCall);
   await lena.reaches('ended');
 
-  await pressButton(priya, 'Call again');
+  await press(priya, 'Call again');
   lena.socket.send('call.decline', await lena.socket.next('call.incoming'));
   await captureOnce('Call declined', 'declined');
 
-  await pressButton(priya, 'Call again');
+  await press(priya, 'Call again');
   lena.socket.send('call.accept', await lena.socket.next('call.incoming'));
   await lena.socket.close();
   await captureOnce('Reconnecting…', 'reconnecting');
   await server.advance(CALL_RECONNECT_MS);
   await captureOnce('Connection lost', 'connection-lost');
 
-  await pressButton(priya, 'Call again');
+  await press(priya, 'Call again');
   await priya.getByText('Ringing…').waitFor();
   await server.advance(RING_TIMEOUT_MS);
   await captureOnce('No answer', 'no-answer');
 
-  await pressButton(priya, 'Message');
+  await press(priya, 'Message');
   await priya.getByRole('button', {name: /^Missed call/}).waitFor();
   await capture(priya, 'calls/missed-call');
 });
@@ -108,6 +109,6 @@ it('a caller with a long name, and no microphone permission', async () => {
   await page.getByText('Earshot voice call').waitFor();
   await capture(page, 'calls/long-name');
 
-  await pressButton(page, 'Accept');
+  await press(page, 'Accept');
   await capture(page, 'calls/no-microphone');
 });

@@ -4,12 +4,12 @@ import {it} from 'vitest';
 import {companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
 
 import {DASHBOARD_LOOKS, capture} from '../support/capture';
+import {press} from '../support/controls';
 import {
   chooseAction,
   chooseFile,
   dashboardForThisFile,
   fillIn,
-  press,
   untilLoaded,
 } from '../support/dashboard';
 import {demoPerson} from '../support/demo';

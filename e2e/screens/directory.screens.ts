@@ -5,6 +5,7 @@ import {type Person, companyOf} from '@earshot/server/testing/company';
 
 import {capture} from '../support/capture';
 import {LONG_NAME, LONG_TITLE, awkwardGroupOf, closeSheet, openChat, tap} from '../support/chats';
+import {openTab} from '../support/controls';
 import {demoPerson} from '../support/demo';
 import {type PhoneOptions, openPhoneOf} from '../support/phone';
 import {browserForThisFile, siteForThisFile} from '../support/stage';
@@ -14,7 +15,7 @@ const browser = await browserForThisFile();
 
 async function openDirectory(person: Person, options?: PhoneOptions): Promise<Page> {
   const phone = await openPhoneOf(browser, person, options);
-  await phone.getByRole('tab', {name: 'Directory'}).click();
+  await openTab(phone, 'Directory');
   return phone;
 }
 
@@ -51,7 +52,7 @@ it('loading, failed and empty', async () => {
 
   await phone.route('**/directory*', route => route.abort());
   await phone.reload();
-  await phone.getByRole('tab', {name: 'Directory'}).click();
+  await openTab(phone, 'Directory');
   await capture(phone, 'directory/failed');
 
   await phone.unrouteAll();

@@ -7,7 +7,8 @@ import {companyOf} from '@earshot/server/testing/company';
 
 import {DASHBOARD_LOOKS, capture} from '../support/capture';
 import {tap} from '../support/chats';
-import {chooseAction, dashboardForThisFile, press, untilLoaded} from '../support/dashboard';
+import {press} from '../support/controls';
+import {chooseAction, dashboardForThisFile, untilLoaded} from '../support/dashboard';
 import {demoPerson} from '../support/demo';
 import {demoSourcesForThisFile, showSources, signInToSource} from '../support/documents';
 import {openPhoneOf} from '../support/phone';

@@ -6,6 +6,7 @@ import {type Person, companyOf} from '@earshot/server/testing/company';
 
 import {capture} from '../support/capture';
 import {awkwardGroupOf, closeSheet, tap} from '../support/chats';
+import {openTab} from '../support/controls';
 import {demoPerson} from '../support/demo';
 import {type PhoneOptions, openPhoneOf} from '../support/phone';
 import {browserForThisFile, siteForThisFile} from '../support/stage';
@@ -13,10 +14,6 @@ import {browserForThisFile, siteForThisFile} from '../support/stage';
 const server = await siteForThisFile();
 const browser = await browserForThisFile();
 const ana = await demoPerson(server, 'ana');
-
-async function openTab(phone: Page, name: string) {
-  await phone.getByRole('tab', {name}).click();
-}
 
 async function onMap(person: Person, options: PhoneOptions = {}) {
   const phone = await openPhoneOf(browser, person, options);

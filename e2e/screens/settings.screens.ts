@@ -4,6 +4,7 @@ import {startSession} from '@earshot/server/src/auth/sessions';
 import {addEmployee, companyOf, unusedPhoneNumber} from '@earshot/server/testing/company';
 
 import {capture} from '../support/capture';
+import {press} from '../support/controls';
 import {signInOnPhone} from '../support/phone';
 import {browserForThisFile, siteForThisFile} from '../support/stage';
 

@@ -7,8 +7,8 @@ import {FRAME_MS, decodeAudioFrame} from '@earshot/protocol';
 import {Radio, addChannelOf} from '@earshot/server/src/channels/testing/channel';
 import {addEmployee, companyOf, signIn} from '@earshot/server/testing/company';
 
-import {pressButton} from '../support/calls';
 import {capture} from '../support/capture';
+import {openTab, press} from '../support/controls';
 import {demoPerson} from '../support/demo';
 import {openPhoneOf} from '../support/phone';
 import {microphoneFlags} from '../support/speech';
@@ -45,13 +45,12 @@ async function show(page: Page, text: string, name: string) {
   await capture(page, `walkie-talkie/${name}`);
 }
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', {name}).click();
 const closeSheet = (page: Page) => page.mouse.click(200, 4);
 
 it('history and who heard it', async () => {
   const ana = await openPhoneOf(browser, await demoPerson(server, 'ana'));
   await openChannel(ana, 'Quay 4 cranes');
-  await pressButton(ana, 'History');
+  await press(ana, 'History');
   await show(ana, 'heard by all', 'history');
 
   await ana.getByRole('button', {name: /You.*heard by 5 of 7/}).click();
@@ -118,16 +117,16 @@ it('with nothing to show, or no way to load it', async () => {
   await openTab(ana, 'Walkie-talkie');
   await show(ana, 'could not be loaded', 'channels-error');
   await ana.unrouteAll();
-  await pressButton(ana, 'Retry');
+  await press(ana, 'Retry');
   await show(ana, 'no channels yet', 'channels-empty');
 
   const channel = await addChannelOf(admin, people);
   await ana.route('**/transmissions', route => route.abort());
   await openChannel(ana, channel.name);
-  await pressButton(ana, 'History');
+  await press(ana, 'History');
   await show(ana, 'No connection', 'history-error');
   await ana.unrouteAll();
-  await pressButton(ana, 'Retry');
+  await press(ana, 'Retry');
   await show(ana, 'Nothing has been said', 'history-empty');
   await admin.delete(`/admin/channels/${channel.id}`);
   await show(ana, 'no longer in this channel', 'removed');
@@ -151,6 +150,6 @@ it('with long and right-to-left names, and history turned off', async () => {
       await show(ana, 'Busy', 'long-names-busy');
     },
   );
-  await pressButton(ana, 'History');
+  await press(ana, 'History');
   await show(ana, 'not heard yet', 'history-off');
 });

@@ -9,6 +9,7 @@ import {afterEach, expect, onTestFinished} from 'vitest';
 import {SESSION_COOKIE} from '@earshot/server/src/http/access';
 import type {HttpClient} from '@earshot/server/testing/httpClient';
 
+import {press} from './controls';
 import {browserForThisFile} from './stage';
 
 declare global {
@@ -50,10 +51,6 @@ export async function dashboardForThisFile(): Promise<
     await page.goto(`${url}/dashboard/${path}`);
     return page;
   };
-}
-
-export async function press(within: Page | Locator, name: string): Promise<void> {
-  await within.getByRole('button', {name, exact: true}).click();
 }
 
 export async function fillIn(page: Page, fields: Record<string, string>): Promise<void> {

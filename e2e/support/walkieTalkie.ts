@@ -1,7 +1,9 @@
 import type {Page} from 'playwright-core';
 
+import {openTab} from './controls';
+
 export async function openChannel(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', {name: 'Walkie-talkie'}).click();
+  await openTab(page, 'Walkie-talkie');
   await page.getByRole('button', {name}).click();
   await page.getByRole('button', {name: /of \d+ listening/}).waitFor();
 }
