@@ -24,7 +24,11 @@ export function startRuntime(services: Services): Runtime {
   services.network.subscribe(network => store.dispatch(networkChanged(network)));
 
   const account = new Account(services, store);
-  watch(store, selectNetwork, ({isConnected}) => isConnected && account.checkWithServer());
+  watch(store, selectNetwork, ({isConnected}) => {
+    if (isConnected) {
+      account.checkWithServer();
+    }
+  });
   watch(store, selectIsInFront, isInFront => {
     if (isInFront && selectAccountPhase(store.getState()) === 'unreadable') {
       // An iPhone's keychain is shut until the first unlock, and a push may start the app before it.

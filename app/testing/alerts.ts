@@ -5,7 +5,7 @@ import {roundTrip} from './calls';
 import type {Phone} from './phone';
 
 /** Puts a phone away once it knows its colleagues and chats. */
-export async function pocket(phone: Phone) {
+export async function sendToBackground(phone: Phone) {
   await Promise.all([phone.session.directory.refresh(), phone.session.messenger.sync()]);
   phone.services.foreground.set(false);
 }
@@ -30,7 +30,7 @@ export function showPush(phone: Phone, subject: Subject) {
 
 /** Leaves the phone with no link, and no timer that would bring it back. */
 export async function suspend(phone: Phone) {
-  await pocket(phone);
+  await sendToBackground(phone);
   phone.services.network.cutLink();
   await phone.until(state => state.connection.link === 'offline');
 }

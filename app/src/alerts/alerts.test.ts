@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {Subject} from '@earshot/protocol';
 
-import {noticesOn, pocket, pressNotice, showPush, suspend} from '../../testing/alerts';
+import {noticesOn, pressNotice, sendToBackground, showPush, suspend} from '../../testing/alerts';
 import {anaAndBen, anaRingingBen, anaTalkingToBen, callOn, reaches} from '../../testing/calls';
 import type {Phone} from '../../testing/phone';
 import {anaOnChannel} from '../../testing/walkieTalkie';
@@ -24,7 +24,7 @@ async function dial(caller: Phone, callee: Phone) {
 
 async function ringingInBensPocket() {
   const {ana, ben} = await anaAndBen();
-  await pocket(ben);
+  await sendToBackground(ben);
   const call = await dial(ana, ben);
   await reaches(ben, 'incoming');
   return {ana, ben, call};
@@ -106,7 +106,7 @@ describe('a call', () => {
 
   it('that was over before the app woke loses its push when the app is opened', async () => {
     const {ben} = await anaAndBen();
-    await pocket(ben);
+    await sendToBackground(ben);
     await showPush(ben, {kind: 'call', id: randomUUID()});
 
     ben.services.foreground.set(true);
@@ -119,7 +119,7 @@ describe('the walkie-talkie', () => {
   it('sounds an emergency, even with notification sounds off', async () => {
     const {ana, ben} = await anaOnChannel({isListening: false});
     ana.runtime.store.dispatch(settingsChanged({notificationSounds: false}));
-    await pocket(ana);
+    await sendToBackground(ana);
 
     await ben.takeFloor({isEmergency: true});
 
@@ -130,7 +130,7 @@ describe('the walkie-talkie', () => {
 
   it('takes an emergency away once it has been seen to', async () => {
     const {ana, ben, channelId} = await anaOnChannel();
-    await pocket(ana);
+    await sendToBackground(ana);
     await ben.takeFloor({isEmergency: true});
     await ana.services.alerts.tray.until(notices => notices.length);
 
@@ -151,7 +151,7 @@ describe('the walkie-talkie', () => {
     const {ana, ben} = await anaOnChannel({isListening: false});
     const {channel} = (await ben.person.post('/channels', {employeeId: ana.session.employeeId}))
       .body;
-    await pocket(ana);
+    await sendToBackground(ana);
 
     ben.socket.send('ptt.join', {channelId: channel.id});
     ben.socket.send('ptt.press', {channelId: channel.id});
@@ -196,7 +196,7 @@ describe('the foreground service', () => {
 
   it('is not started from the background', async () => {
     const {ana} = await anaAndBen();
-    await pocket(ana);
+    await sendToBackground(ana);
 
     expect(dutyOn(await ana.restart())).toBeNull();
   });
@@ -212,7 +212,7 @@ describe('the foreground service', () => {
   it('keeps the microphone when a call goes into a pocket', async () => {
     const {ben} = await anaTalkingToBen();
 
-    await pocket(ben);
+    await sendToBackground(ben);
 
     expect(dutyOn(ben)?.jobs).toEqual(['call', 'microphone']);
   });
@@ -236,7 +236,7 @@ describe('the foreground service', () => {
 
   it('gives the microphone back when its End call button is pressed', async () => {
     const {ben} = await anaTalkingToBen();
-    await pocket(ben);
+    await sendToBackground(ben);
 
     await pressNotice(ben, subjectOfCall(ben), 'end');
 

@@ -4,6 +4,7 @@ import type {ChatMessage} from '../messenger/types';
 import {selectCall} from '../redux/callSlice';
 import {selectIsInFront} from '../redux/connectionSlice';
 import {selectEmployeeName} from '../redux/directorySlice';
+import {onReturnToFront} from '../redux/onReturnToFront';
 import type {RootState} from '../redux/slices';
 import {watch} from '../redux/watch';
 import type {Session} from '../session/openSession';
@@ -54,7 +55,7 @@ export function startCallNotice({
 
   onClose(messenger.on('arrived', followMissed));
   onClose(watch(store, selectUnseenRing, follow));
-  onClose(watch(store, selectIsInFront, isInFront => isInFront && inBackground(dropEnded())));
+  onClose(onReturnToFront(store, () => inBackground(dropEnded())));
   if (selectIsInFront(store.getState())) {
     inBackground(dropEnded());
   }

@@ -1,6 +1,6 @@
 import {waitFor} from '@testing-library/react-native';
 
-import {noticesOn, pocket, pressNotice, showPush, suspend} from '../../testing/alerts';
+import {noticesOn, pressNotice, sendToBackground, showPush, suspend} from '../../testing/alerts';
 import {groupOnPhone} from '../../testing/messenger';
 import {chatFocused, selectTapped} from '../redux/alertsSlice';
 import {selectIsOnline} from '../redux/connectionSlice';
@@ -9,7 +9,7 @@ import {settingsChanged} from '../redux/settingsSlice';
 async function groupInPocket() {
   const group = await groupOnPhone();
   const {phone, id} = group.ana;
-  await pocket(phone);
+  await sendToBackground(phone);
   return {...group, phone, ...phone.services.alerts, chat: {kind: 'chat', id} as const};
 }
 

@@ -43,6 +43,10 @@ export function followPresses({
     socket.probe();
   }
 
-  socket.on('call.incoming', () => earlyPress && actOnCall(earlyPress));
+  socket.on('call.incoming', () => {
+    if (earlyPress) {
+      actOnCall(earlyPress);
+    }
+  });
   onClose(services.alerts.presses.readWith(act));
 }

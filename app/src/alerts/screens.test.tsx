@@ -1,6 +1,6 @@
 import {render, screen, waitFor} from '@testing-library/react-native';
 
-import {noticesOn, pocket, pressNotice} from '../../testing/alerts';
+import {noticesOn, pressNotice, sendToBackground} from '../../testing/alerts';
 import {anaRingingBen} from '../../testing/calls';
 import {groupOnPhone} from '../../testing/messenger';
 import {renderApp} from '../../testing/renderApp';
@@ -66,7 +66,7 @@ describe('a call over the lock screen', () => {
   async function ringingOverLockScreen() {
     const {ana, ben} = await anaRingingBen();
     const {callWindow} = ben.services.alerts;
-    await pocket(ben);
+    await sendToBackground(ben);
     callWindow.set(true);
     render(
       <App runtime={ben.runtime}>

@@ -14,7 +14,7 @@ function startBadge({services, store, inBackground, onClose}: Session): void {
   onClose(watch(store, selectUnreadTotal, show));
 }
 
-/** Reaches a phone in a pocket. It watches the session's other parts, which know nothing of it. */
+/** Notifies and keeps the app running by watching the session's other parts, which never call it. */
 export function startAlerts(session: Session): void {
   const chats = new ChatNotices(session);
   chats.start();

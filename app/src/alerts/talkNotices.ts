@@ -46,5 +46,11 @@ export function startTalkNotices({services, store, inBackground, onClose}: Sessi
   }
 
   onClose(watch(store, selectTalkAlerts, follow));
-  onClose(watch(store, selectAttendedChannelId, id => id && clearChannel(id)));
+  onClose(
+    watch(store, selectAttendedChannelId, id => {
+      if (id) {
+        clearChannel(id);
+      }
+    }),
+  );
 }

@@ -26,11 +26,16 @@ export class CallStream {
     private readonly isHeld: () => boolean,
   ) {
     this.subscriptions = [
-      socket.on('audio', frame => frame.streamId === streamId && this.play(frame)),
-      socket.on(
-        'call.ack',
-        ack => ack.streamId === streamId && this.window.acknowledge(ack.sequence),
-      ),
+      socket.on('audio', frame => {
+        if (frame.streamId === streamId) {
+          this.play(frame);
+        }
+      }),
+      socket.on('call.ack', ack => {
+        if (ack.streamId === streamId) {
+          this.window.acknowledge(ack.sequence);
+        }
+      }),
       socket.on('down', () => this.stopPlayer()),
       // The call has been given back to a new socket. Nothing sent before will be acknowledged.
       socket.on('call.state', () => (this.window = new UplinkWindow())),

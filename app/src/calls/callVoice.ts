@@ -42,11 +42,11 @@ export class CallVoice {
     this.releaseSession = core.services.audio.session.claim('call');
     this.watchdog = startLinkWatchdog(core.socket);
     this.subscriptions = [
-      watch(
-        core.store,
-        selectCall,
-        call => call.phase === 'connected' && this.connect(call.streamId),
-      ),
+      watch(core.store, selectCall, call => {
+        if (call.phase === 'connected') {
+          this.connect(call.streamId);
+        }
+      }),
       watch(core.store, selectCallMicrophone, () => this.settleMicrophone()),
       watch(core.store, selectIsOnLoudspeaker, isOn => this.route(isOn)),
     ];

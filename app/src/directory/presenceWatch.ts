@@ -6,7 +6,7 @@ import {presenceChanged, presenceKeptOnlyFor} from '../redux/directorySlice';
 import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 
-/** Keeps the server told whose presence is on screen. A phone in a pocket watches nobody. */
+/** Tells the server whose presence is on screen, which is nobody's in the background. */
 export class PresenceWatch {
   private readonly watches = new Set<{employeeId: string}>();
   private isTellingDue = false;

@@ -22,8 +22,16 @@ export function useLoaded<T>(load: () => Promise<T>): [state: Loading<T>, reload
       setState(shown => (shown.phase === 'loaded' ? shown : next));
     unlessLoaded({phase: 'loading'});
     load().then(
-      value => isCurrent && setState({phase: 'loaded', value}),
-      error => isCurrent && unlessLoaded({phase: 'failed', message: failureOf(error).message}),
+      value => {
+        if (isCurrent) {
+          setState({phase: 'loaded', value});
+        }
+      },
+      error => {
+        if (isCurrent) {
+          unlessLoaded({phase: 'failed', message: failureOf(error).message});
+        }
+      },
     );
     return () => {
       isCurrent = false;

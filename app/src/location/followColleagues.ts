@@ -21,7 +21,11 @@ export function followColleagues({socket, store, onClose}: SessionCore): () => v
 
   socket.on('location.all', ({locations}) => store.dispatch(locationsRead(locations)));
   socket.on('location.changed', changes => store.dispatch(locationsChanged(changes)));
-  socket.on('error', ({event}) => event === 'location.watch' && store.dispatch(locationsFailed()));
+  socket.on('error', ({event}) => {
+    if (event === 'location.watch') {
+      store.dispatch(locationsFailed());
+    }
+  });
   onClose(watch(store, selectIsWatching, tellServer));
   return tellServer;
 }

@@ -3,7 +3,7 @@ import {Mutex} from 'async-mutex';
 import type {Cancel} from '../device/types';
 import {selectIsInFront} from '../redux/connectionSlice';
 import {type OwnShare, ownShareChanged} from '../redux/locationSlice';
-import {watch} from '../redux/watch';
+import {onReturnToFront} from '../redux/onReturnToFront';
 import type {SessionCore} from '../session/sessionCore';
 import {readRecord, writeRecord} from '../storage/records';
 import {requireLocationOn} from './findPosition';
@@ -34,7 +34,7 @@ export class OwnSharing {
     socket.on('session.pulse', () => this.tellOfStop());
     socket.on('location.ended', ({shareId}) => inBackground(this.endedByServer(shareId)));
     onClose(() => this.turns.runExclusive(() => this.close()));
-    onClose(watch(store, selectIsInFront, isInFront => isInFront && checkTracking()));
+    onClose(onReturnToFront(store, checkTracking));
     checkTracking();
   }
 

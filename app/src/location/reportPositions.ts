@@ -38,7 +38,7 @@ export function reportPositions(
     if (isCancelled) {
       return;
     }
-    // Android holds timers back in a pocket, so each position checks the end and the link too.
+    // Android delays background timers, so each position checks the end and the link too.
     if (next.at >= endsAt) {
       onTimeUp();
     } else if (isDue(last, next)) {

@@ -49,7 +49,13 @@ export class Downloads {
   /** Fetches a file in its turn, unless the returned function has been called by then. */
   queue(file: MediaFile): () => void {
     let isWanted = true;
-    this.core.inBackground(this.turns.runExclusive(async () => isWanted && this.fetch(file)));
+    this.core.inBackground(
+      this.turns.runExclusive(async () => {
+        if (isWanted) {
+          await this.fetch(file);
+        }
+      }),
+    );
     return () => {
       isWanted = false;
     };

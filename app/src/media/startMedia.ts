@@ -29,7 +29,13 @@ export async function startMedia(core: SessionCore): Promise<Media> {
   core.onClose(() => transfers.cancel());
   core.onClose(() => player.stop());
   // A transmission counts as heard once it has played, so no track may drown it out.
-  core.onClose(watch(core.store, selectPlaying, transmission => transmission && player.pause()));
+  core.onClose(
+    watch(core.store, selectPlaying, transmission => {
+      if (transmission) {
+        player.pause();
+      }
+    }),
+  );
 
   return {
     audio,

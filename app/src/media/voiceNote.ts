@@ -5,7 +5,7 @@ import type {Cancel} from '../device/types';
 import {recordingChanged} from '../redux/mediaSlice';
 import type {Session} from '../session/openSession';
 import type {Draft} from './drafts';
-import {levelOf, waveformOf} from './waveform';
+import {levelOfDecibels, waveformOf} from './waveform';
 
 const MEASURE_EVERY_MS = 100;
 
@@ -33,7 +33,11 @@ export class VoiceNote {
     const {clock, foreground, media} = session.services;
     this.holds = [
       session.media.audio.take('talk', () => this.cutOff()),
-      foreground.subscribe(isInFront => !isInFront && this.cutOff()),
+      foreground.subscribe(isInFront => {
+        if (!isInFront) {
+          this.cutOff();
+        }
+      }),
       () => session.store.dispatch(recordingChanged(false)),
     ];
     session.store.dispatch(recordingChanged(true));
@@ -66,7 +70,7 @@ export class VoiceNote {
   private measure(recording: Recording, startedAtMs: number): void {
     const {clock} = this.session.services;
     this.elapsedMs = Math.min(clock.now() - startedAtMs, MAX_RECORDING_MS);
-    this.levels.push(levelOf(recording.decibels()));
+    this.levels.push(levelOfDecibels(recording.decibels()));
     if (this.elapsedMs === MAX_RECORDING_MS) {
       this.cutOff();
     } else if (!this.draft) {

@@ -3,7 +3,7 @@ import {WAVEFORM_BARS} from '@earshot/protocol';
 const QUIETEST_DECIBELS = -50;
 
 /** From 0 for a quiet room to 1 for the loudest sound. */
-export function levelOf(decibels: number): number {
+export function levelOfDecibels(decibels: number): number {
   return Math.min(Math.max(1 - decibels / QUIETEST_DECIBELS, 0), 1);
 }
 

@@ -21,8 +21,16 @@ export function deleteForEveryone({socket}: SessionCore, id: string): Promise<vo
   const answered = new Promise<void>((resolve, reject) => {
     const giveUp = (): void => reject(new Refused(NO_CONNECTION));
     listening.push(
-      socket.on('message.deleted', message => message.id === id && resolve()),
-      socket.on('error', refusal => refusal.id === id && reject(new Refused(refusal))),
+      socket.on('message.deleted', message => {
+        if (message.id === id) {
+          resolve();
+        }
+      }),
+      socket.on('error', refusal => {
+        if (refusal.id === id) {
+          reject(new Refused(refusal));
+        }
+      }),
       socket.on('down', giveUp),
     );
     if (!socket.send('message.delete', {id})) {

@@ -11,7 +11,7 @@ import {
   writeChats,
   writeHistoryStart,
 } from './tables/chats';
-import {advanceTicks, findStored, writeMessages} from './tables/messages';
+import {advanceTicks, readIsDeletedById, writeMessages} from './tables/messages';
 import {removeUnsent} from './tables/outbox';
 import {oweReceipts} from './tables/receipts';
 
@@ -29,7 +29,7 @@ export interface Merged {
   changedChatIds: Set<string>;
   added: Message[];
   deleted: Message[];
-  /** Messages that went with a membership. */
+  /** Messages that were removed because the employee left their chat. */
   removedIds: string[];
   /** Something was about a chat or a message that the phone does not have yet. */
   needsSync: boolean;
@@ -88,7 +88,7 @@ async function mergeMessages(
     db,
     messages.map(message => message.conversationId),
   );
-  const isDeletedById = await findStored(db, idsOf(messages));
+  const isDeletedById = await readIsDeletedById(db, idsOf(messages));
   const isVisible = ({conversationId, seq}: Message): boolean =>
     seq > (joinedSeqs.get(conversationId) ?? Infinity);
   const visible = messages.filter(isVisible);
@@ -111,7 +111,7 @@ async function mergeMessages(
 }
 
 async function mergeTicks(db: SqlQueries, ticks: TickUpdate[], merged: Merged): Promise<void> {
-  const stored = await findStored(
+  const stored = await readIsDeletedById(
     db,
     ticks.map(update => update.messageId),
   );

@@ -26,7 +26,7 @@ export const GIVE_UP_AFTER_MS = DAY_MS;
 const GAVE_UP = 'It could not be sent for 24 hours';
 
 /** Refusals that say nothing about the message itself, so it is tried again. */
-const PASSING_TROUBLES = ['slow_down', 'unavailable', 'server_error'];
+const RETRYABLE_CODES = ['slow_down', 'unavailable', 'server_error'];
 
 /**
  * Sends what is waiting in SQLite. Each conversation has one message on its way at a time, so none
@@ -45,29 +45,25 @@ export class Outbox {
 
   async start(): Promise<void> {
     const {socket, store, inBackground, onClose} = this.core;
-    const review = (): void => inBackground(this.review());
-    this.chats.events.on('changed', review);
-    socket.on('session.ready', review);
+    const reconcile = (): void => inBackground(this.reconcile());
+    this.chats.events.on('changed', reconcile);
+    socket.on('session.ready', reconcile);
     socket.on('down', () => this.stopAllBut([]));
     socket.on('error', refusal => {
       const delivery = this.deliveries.get(refusal.id ?? '');
-      if (
-        delivery &&
-        refusal.event === 'message.send' &&
-        !PASSING_TROUBLES.includes(refusal.code)
-      ) {
+      if (delivery && refusal.event === 'message.send' && !RETRYABLE_CODES.includes(refusal.code)) {
         inBackground(this.fail(delivery.message, refusal));
       }
     });
-    // Timers are held back while the app is away, the one for giving up among them.
-    onClose(watch(store, selectIsInFront, review));
+    // The timer for giving up does not run in the background, so check again on return.
+    onClose(watch(store, selectIsInFront, reconcile));
     onClose(async () => {
-      this.chats.events.off('changed', review);
+      this.chats.events.off('changed', reconcile);
       await this.turns.waitForUnlock();
       this.cancelGivingUp();
       this.stopAllBut([]);
     });
-    await this.review();
+    await this.reconcile();
   }
 
   async send(outgoing: OutgoingMessage): Promise<void> {
@@ -111,7 +107,7 @@ export class Outbox {
   }
 
   /** Makes the deliveries under way match what the outbox holds now. */
-  private review(): Promise<void> {
+  private reconcile(): Promise<void> {
     return this.turns.runExclusive(async () => {
       await this.giveUpOnOverdue();
       const next = await readNextInLine(this.core.db);
@@ -153,7 +149,7 @@ export class Outbox {
       await this.chats.show(await failQueuedBy(db, cutOff, GAVE_UP));
     } else {
       const delayMs = oldest + GIVE_UP_AFTER_MS - services.clock.now();
-      this.cancelGivingUp = services.clock.after(delayMs, () => inBackground(this.review()));
+      this.cancelGivingUp = services.clock.after(delayMs, () => inBackground(this.reconcile()));
     }
   }
 }

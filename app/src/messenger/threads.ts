@@ -111,7 +111,7 @@ export class Threads {
     if (!opened || opened.fromSeq === LATEST_SEQ) {
       return;
     }
-    // A chat that is left open in a pocket gets its line above what arrives meanwhile.
+    // A chat left open in the background gets the unread line above what arrives meanwhile.
     if (!selectIsInFront(store.getState())) {
       opened.firstUnreadId = await readFirstUnreadId(db, conversationId);
     }

@@ -28,7 +28,7 @@ export const phoneWiped = createAction('account/phoneWiped');
 
 export const accountSlice = createSlice({
   name: 'account',
-  initialState: {phase: 'starting'} as AccountState,
+  initialState: (): AccountState => ({phase: 'starting'}),
   reducers: {
     signedIn: (_state, action: PayloadAction<SignedIn>): AccountState => ({
       phase: 'signedIn',

@@ -100,7 +100,7 @@ export class Account {
     });
   }
 
-  /** Settles what ended sessions have left open. For whenever the server may be in reach again. */
+  /** Reports offline sign-outs and rechecks an expired session, whenever the network may be back. */
   checkWithServer(): void {
     Promise.all([this.retiredTokens.handBack(), this.recheckExpired()]).catch(
       this.services.crashReports.report,

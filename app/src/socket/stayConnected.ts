@@ -1,4 +1,5 @@
-import {linkChanged, selectIsInFront, selectNetwork} from '../redux/connectionSlice';
+import {linkChanged, selectNetwork} from '../redux/connectionSlice';
+import {onReturnToFront} from '../redux/onReturnToFront';
 import {watch} from '../redux/watch';
 import type {SessionCore} from '../session/sessionCore';
 
@@ -8,5 +9,5 @@ export function stayConnected({socket, store, onClose}: SessionCore): void {
   socket.on('session.ready', () => store.dispatch(linkChanged('online')));
   socket.on('down', () => store.dispatch(linkChanged('offline')));
   onClose(watch(store, selectNetwork, () => socket.reconnectNow()));
-  onClose(watch(store, selectIsInFront, isInFront => isInFront && socket.probe()));
+  onClose(onReturnToFront(store, () => socket.probe()));
 }

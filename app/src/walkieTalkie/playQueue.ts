@@ -32,7 +32,13 @@ export class PlayQueue {
     const dropAll = (): void => this.drop(() => true);
     onClose(dropAll);
     onClose(watch(store, selectMustWait, () => this.playNext()));
-    onClose(watch(store, selectHasLiveCall, hasCall => hasCall && dropAll()));
+    onClose(
+      watch(store, selectHasLiveCall, hasCall => {
+        if (hasCall) {
+          dropAll();
+        }
+      }),
+    );
     onClose(
       services.audio.session.subscribe(event => {
         if (event !== 'headsetUnplugged') {
@@ -43,8 +49,8 @@ export class PlayQueue {
     );
   }
 
-  /** A call has the ear, whether ours or a cellular one. What is said meanwhile is missed. */
-  get isHushed(): boolean {
+  /** By an Earshot call or a cellular one. What is said meanwhile counts as missed. */
+  get isSilencedByCall(): boolean {
     return this.isInterrupted || selectHasLiveCall(this.core.store.getState());
   }
 

@@ -33,7 +33,7 @@ export function startReceiver(core: SessionCore, queue: PlayQueue, report: Repor
 
   function canPlay({channelId, isEmergency}: HeldFloor): boolean {
     const hasRoom = isEmergency || !queue.isFull;
-    return hasRoom && !queue.isHushed && selectIsListening(store.getState(), channelId);
+    return hasRoom && !queue.isSilencedByCall && selectIsListening(store.getState(), channelId);
   }
 
   async function play(stream: Stream): Promise<void> {

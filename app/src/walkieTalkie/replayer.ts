@@ -19,7 +19,13 @@ export class Replayer {
     private readonly report: ReportPlayed,
   ) {
     const {session} = core.services.audio;
-    core.onClose(session.subscribe(event => event === 'headsetUnplugged' && this.stop()));
+    core.onClose(
+      session.subscribe(event => {
+        if (event === 'headsetUnplugged') {
+          this.stop();
+        }
+      }),
+    );
   }
 
   async play(transmissions: TransmissionRef[]): Promise<void> {
@@ -59,7 +65,7 @@ export class Replayer {
       services.toast.show('That message is no longer kept');
       return true;
     }
-    if (this.queue.isHushed) {
+    if (this.queue.isSilencedByCall) {
       throw new Refused({code: 'on_a_call', message: 'You can play this after your call'});
     }
     const clip = new Clip({...transmission, isLive: false});

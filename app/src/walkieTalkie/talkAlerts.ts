@@ -53,7 +53,11 @@ export async function startTalkAlerts(
 
   socket.on('ptt.alert', alert => (alert.isEmergency ? soundEmergency(alert) : hail(alert)));
   core.onClose(
-    watch(store, selectAttendedChannelId, id => id && store.dispatch(alertDismissed(id))),
+    watch(store, selectAttendedChannelId, id => {
+      if (id) {
+        store.dispatch(alertDismissed(id));
+      }
+    }),
   );
   return soundEmergency;
 }

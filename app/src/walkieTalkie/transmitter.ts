@@ -86,11 +86,27 @@ export class Transmitter {
 
   private guardMicrophone(): void {
     const {store, services, onClose} = this.core;
-    onClose(watch(store, selectIsInFront, isInFront => isInFront || this.stop('released')));
-    onClose(watch(store, selectAttendedChannelId, () => this.stop('released')));
-    onClose(watch(store, selectHasLiveCall, hasCall => hasCall && this.stop('onCall')));
     onClose(
-      services.audio.session.subscribe(event => event === 'interrupted' && this.stop('onCall')),
+      watch(store, selectIsInFront, isInFront => {
+        if (!isInFront) {
+          this.stop('released');
+        }
+      }),
+    );
+    onClose(watch(store, selectAttendedChannelId, () => this.stop('released')));
+    onClose(
+      watch(store, selectHasLiveCall, hasCall => {
+        if (hasCall) {
+          this.stop('onCall');
+        }
+      }),
+    );
+    onClose(
+      services.audio.session.subscribe(event => {
+        if (event === 'interrupted') {
+          this.stop('onCall');
+        }
+      }),
     );
     onClose(() => {
       this.heldPressId = null;

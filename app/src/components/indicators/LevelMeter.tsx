@@ -17,6 +17,10 @@ interface LevelMeterProps {
 export function LevelMeter({of, bars, height, color}: LevelMeterProps): ReactNode {
   const [levels, setLevels] = useState(() => Array<number>(bars).fill(0));
   const isInFront = useAppSelector(selectIsInFront);
-  useMeter(of, level => isInFront && setLevels(shown => [...shown.slice(1), level]));
+  useMeter(of, level => {
+    if (isInFront) {
+      setLevels(shown => [...shown.slice(1), level]);
+    }
+  });
   return <Waveform levels={levels} height={height} color={color} />;
 }

@@ -35,7 +35,11 @@ function Player({uri, mustPause, onError}: VideoPlayerProps): ReactNode {
     created.audioMixingMode = 'mixWithOthers';
     created.play();
   });
-  useEventListener(player, 'statusChange', ({status}) => status === 'error' && onError());
+  useEventListener(player, 'statusChange', ({status}) => {
+    if (status === 'error') {
+      onError();
+    }
+  });
   useEffect(() => {
     if (mustPause) {
       player.pause();

@@ -77,7 +77,7 @@ export async function readChatIds(db: SqlQueries): Promise<string[]> {
   return rows.map(row => row.id);
 }
 
-/** Where the employee joined each of these that a sync has brought, by id. */
+/** The seq at which the employee joined each chat, by id. An unsynced chat has no entry. */
 export async function readJoinedSeqs(db: SqlQueries, ids: string[]): Promise<Map<string, number>> {
   const rows = await db.all<{id: string; joined_seq: number}>(
     `SELECT id, json ->> 'joinedSeq' AS joined_seq FROM chats
@@ -124,7 +124,7 @@ export async function writeChats(db: SqlQueries, conversations: Conversation[]):
   return removed.map(row => row.id);
 }
 
-/** Answers with the messages that went with it. The row itself is `removeAbandonedChats`' to take. */
+/** Returns the ids of the messages that it removed. `removeAbandonedChats` removes the chat's row. */
 export async function leaveChat(db: SqlQueries, id: string): Promise<string[]> {
   await db.run(
     `UPDATE chats

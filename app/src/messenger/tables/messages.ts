@@ -39,8 +39,11 @@ async function readShown(db: SqlQueries, rest: string, values: SqlValue[]): Prom
   return rows.map(fromRow);
 }
 
-/** Whether each of these that is stored is deleted, by id. */
-export async function findStored(db: SqlQueries, ids: string[]): Promise<Map<string, boolean>> {
+/** An id that is not stored on this phone has no entry. */
+export async function readIsDeletedById(
+  db: SqlQueries,
+  ids: string[],
+): Promise<Map<string, boolean>> {
   const rows = await db.all<{id: string; is_deleted: number}>(
     'SELECT id, is_deleted FROM messages WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(ids)],

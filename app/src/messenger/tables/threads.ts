@@ -14,7 +14,7 @@ export interface Stretch {
   toSeq: number;
 }
 
-/** The places of up to `count` messages before this one, nearest first. */
+/** The seqs of up to `count` messages before this one, nearest first. */
 export async function readSeqsBefore(
   db: SqlQueries,
   conversationId: string,
@@ -30,7 +30,7 @@ export async function readSeqsBefore(
   return rows.map(row => row.seq);
 }
 
-/** The place `count` messages after this one, unless that reaches the end of the chat. */
+/** The seq `count` messages after this one, unless that reaches the end of the chat. */
 export async function readSeqAfter(
   db: SqlQueries,
   conversationId: string,

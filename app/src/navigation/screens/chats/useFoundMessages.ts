@@ -14,7 +14,13 @@ export function useFoundMessages(query: string): ChatMessage[] | undefined {
 
   useEffect(() => {
     let isCurrent = true;
-    inBackground(messenger.search(query).then(messages => isCurrent && setFound(messages)));
+    inBackground(
+      messenger.search(query).then(messages => {
+        if (isCurrent) {
+          setFound(messages);
+        }
+      }),
+    );
     return () => {
       isCurrent = false;
     };

@@ -27,15 +27,15 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
   const session = useSession();
   const navigation = useNavigation();
   const attempt = useAttempt();
-  const current = useRef<VoiceNote | null>(null);
+  const activeNote = useRef<VoiceNote | null>(null);
   const [progress, setProgress] = useState<VoiceNoteProgress | null>(null);
-  useEffect(() => () => void current.current?.discard(), []);
+  useEffect(() => () => void activeNote.current?.discard(), []);
   // Under another screen the microphone would be open unseen, and would keep every channel quiet.
-  useEffect(() => navigation.addListener('blur', () => current.current?.cutOff()), [navigation]);
+  useEffect(() => navigation.addListener('blur', () => activeNote.current?.cutOff()), [navigation]);
 
   function takeNote(): VoiceNote | null {
-    const note = current.current;
-    current.current = null;
+    const note = activeNote.current;
+    activeNote.current = null;
     setProgress(null);
     return note;
   }
@@ -44,11 +44,15 @@ export function useVoiceNote(conversationId: string): VoiceNoteControls {
     if (!(await ensurePermission(session, 'microphone')) || !navigation.isFocused()) {
       return;
     }
-    current.current ??= new VoiceNote(session, next => current.current && setProgress(next));
+    activeNote.current ??= new VoiceNote(session, next => {
+      if (activeNote.current) {
+        setProgress(next);
+      }
+    });
     // Typing would replace the button, and the recording with it.
     Keyboard.dismiss();
     session.services.haptics.play('tap');
-    await current.current.started.catch(async () => {
+    await activeNote.current.started.catch(async () => {
       await takeNote()?.discard();
       throw new Refused(NO_MICROPHONE);
     });

@@ -22,7 +22,7 @@ import {MissingChannel} from './components/MissingChannel';
 import {TalkButton} from './components/TalkButton';
 import {TalkHint} from './components/TalkHint';
 import {useHistory} from './useHistory';
-import {keeping} from './words';
+import {retentionText} from './words';
 
 const SHORT_PHONE_TALK_BUTTON = 152;
 
@@ -57,7 +57,7 @@ function OpenChannel({channel}: {channel: MemberChannel}): ReactNode {
     <StackPage
       ground="backdrop"
       title={title}
-      subtitle={`${channel.kind === 'channel' ? 'Channel' : 'One to one'} · ${keeping(channel)}`}
+      subtitle={`${channel.kind === 'channel' ? 'Channel' : 'One to one'} · ${retentionText(channel)}`}
       actions={<LeaveButton onPress={leave} />}>
       <AudienceCard channel={channel} isShort={isShort} />
       <FloorStatus channel={channel} isShort={isShort} />

@@ -20,7 +20,7 @@ import {OnceLoaded} from './components/OnceLoaded';
 import {PlayMissedButton} from './components/PlayMissedButton';
 import {TransmissionCard} from './components/TransmissionCard';
 import {useHistory} from './useHistory';
-import {keeping} from './words';
+import {retentionText} from './words';
 
 export function HistoryScreen({route}: ScreenProps<'ChannelHistory'>): ReactNode {
   const {channelId} = route.params;
@@ -32,7 +32,7 @@ export function HistoryScreen({route}: ScreenProps<'ChannelHistory'>): ReactNode
     return <MissingChannel />;
   }
   return (
-    <StackPage ground="backdrop" title="History" subtitle={`${title} · ${keeping(channel)}`}>
+    <StackPage ground="backdrop" title="History" subtitle={`${title} · ${retentionText(channel)}`}>
       {history ? (
         <Transmissions channel={channel} history={history} />
       ) : (

@@ -10,6 +10,6 @@ export function heardBy({heardCount, recipientCount}: Transmission): string {
   return recipientCount === 1 ? 'heard' : 'heard by all';
 }
 
-export function keeping({keepsHistory}: PttChannel): string {
+export function retentionText({keepsHistory}: PttChannel): string {
   return keepsHistory ? 'kept 24 hours' : 'not recorded';
 }

@@ -37,7 +37,7 @@ export function SaveButton({
   const [phase, setPhase] = useState<'unsaved' | 'saving' | 'saved'>('unsaved');
   const {permissions, haptics, toast} = runtime.services;
 
-  const look = useEffectEvent(async () => {
+  const checkIfSaved = useEffectEvent(async () => {
     if (phase === 'saving') {
       return;
     }
@@ -48,7 +48,7 @@ export function SaveButton({
 
   useEffect(() => {
     if (isInFront) {
-      void look();
+      void checkIfSaved();
     }
   }, [isInFront]);
 

@@ -34,7 +34,12 @@ export function HeardSheet({transmissionId, onClose}: HeardSheetProps): ReactNod
     useCallback(() => fetchHearings(http, transmissionId), [http, transmissionId]),
   );
   useEffect(
-    () => socket.on('ptt.heard', heard => heard.transmissionId === transmissionId && reload()),
+    () =>
+      socket.on('ptt.heard', heard => {
+        if (heard.transmissionId === transmissionId) {
+          reload();
+        }
+      }),
     [socket, transmissionId, reload],
   );
 

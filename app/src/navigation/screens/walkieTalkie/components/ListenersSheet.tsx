@@ -23,7 +23,12 @@ export function ListenersSheet({channel, onClose}: ListenersSheetProps): ReactNo
     useCallback(() => fetchListenerIds(http, channel.id), [http, channel.id]),
   );
   useEffect(
-    () => socket.on('ptt.audience', ({channelId}) => channelId === channel.id && reload()),
+    () =>
+      socket.on('ptt.audience', ({channelId}) => {
+        if (channelId === channel.id) {
+          reload();
+        }
+      }),
     [socket, channel.id, reload],
   );
 

@@ -64,7 +64,11 @@ interface MovingWaveformProps extends ComponentProps<typeof Waveform> {
 function MovingWaveform({durationMs, ...props}: MovingWaveformProps): ReactNode {
   const [playedMs, setPlayedMs] = useState(0);
   const isGivingWay = useAppSelector(state => selectPlaying(state)?.isLive);
-  useMeter('playedMs', ms => isGivingWay || setPlayedMs(ms));
+  useMeter('playedMs', ms => {
+    if (!isGivingWay) {
+      setPlayedMs(ms);
+    }
+  });
   return <Waveform {...props} progress={playedMs / durationMs} />;
 }
 
