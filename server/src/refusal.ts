@@ -24,6 +24,10 @@ export function notFound(thing: string): Refusal {
   return new Refusal(404, 'not_found', `That ${thing} was not found`);
 }
 
+export function slowDown(message = 'Too much at once. Try again in a moment.'): Refusal {
+  return new Refusal(429, 'slow_down', message);
+}
+
 /** What the caller is told about an error. A fault's own text never reaches them. */
 export function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) {

@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 
 import {DAY_MS, HOUR_MS} from '@earshot/protocol';
 
-import {Refusal} from '../refusal';
+import {Refusal, slowDown} from '../refusal';
 import type {Services} from '../services';
 import {type Tally, addToTally, readTally} from '../sms/tallies';
 
@@ -27,9 +27,7 @@ export function limitingRefusals(
   return async (req, res) => {
     const refusals: Tally = {key: `refusals:${addressOf(req)}`, periodMs: HOUR_MS};
     if ((await readTally(services, refusals)) >= limit) {
-      throw new Refusal(
-        429,
-        'slow_down',
+      throw slowDown(
         'Too many failed attempts from this network. Use another, or try again in an hour.',
       );
     }
@@ -48,6 +46,6 @@ export async function countSignUp(services: Services, req: Request): Promise<voi
   const signUps: Tally = {key: `sign-ups:${addressOf(req)}`, periodMs: DAY_MS};
   const limit = services.settings.smsPolicy.signUpsPerAddressPerDay;
   if ((await addToTally(services, signUps, 1)) > limit) {
-    throw new Refusal(429, 'slow_down', 'Too many sign-ups from this network. Try again tomorrow.');
+    throw slowDown('Too many sign-ups from this network. Try again tomorrow.');
   }
 }

@@ -5,7 +5,7 @@ import {type ClientEventData, MINUTE_MS, RING_TIMEOUT_MS} from '@earshot/protoco
 import type {Caller} from '../auth/caller';
 import {findColleagues} from '../employees/findColleagues';
 import {pushToEmployees} from '../push/sendPushes';
-import {Refusal} from '../refusal';
+import {Refusal, slowDown} from '../refusal';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {checkCall} from './actions';
@@ -42,7 +42,7 @@ async function refuseFlood({db, clock, settings}: Services, callerId: string): P
     where: {callerId, startedAt: {[Op.gt]: new Date(clock.now() - MINUTE_MS)}},
   });
   if (recent >= settings.rates.messagesPerMinute) {
-    throw new Refusal(429, 'slow_down', 'Too many calls at once. Try again in a minute.');
+    throw slowDown('Too many calls at once. Try again in a minute.');
   }
 }
 

@@ -2,7 +2,7 @@ import type {Hearing} from '@earshot/protocol';
 
 import type {Caller} from '../auth/caller';
 import {queryRows} from '../db/queryRows';
-import {Refusal} from '../refusal';
+import {slowDown} from '../refusal';
 import type {Services} from '../services';
 import {checkInHistory, summarise} from './history';
 
@@ -35,7 +35,7 @@ export async function listHearings(
 interface StoredPlays {
   transmissionId: string;
   employeeIds: string[];
-  isNews: boolean;
+  hasNewHearing: boolean;
 }
 
 /** Only a recipient's first play counts. Anyone else's is ignored. */
@@ -54,7 +54,7 @@ export async function storePlays(services: Services, plays: Play[]): Promise<voi
        ON CONFLICT DO NOTHING RETURNING transmission_id
      )
      SELECT "transmissionId", array_agg(DISTINCT "employeeId") AS "employeeIds",
-       "transmissionId" IN (SELECT transmission_id FROM added) AS "isNews"
+       "transmissionId" IN (SELECT transmission_id FROM added) AS "hasNewHearing"
      FROM allowed GROUP BY "transmissionId"`,
     {plays: JSON.stringify(plays), now: new Date(clock.now())},
   );
@@ -63,9 +63,9 @@ export async function storePlays(services: Services, plays: Play[]): Promise<voi
     ...storedById.keys(),
   ])) {
     const {channelId, transmissionId, heardCount} = transmission;
-    const {employeeIds = [], isNews} = storedById.get(transmissionId) ?? {};
+    const {employeeIds = [], hasNewHearing} = storedById.get(transmissionId) ?? {};
     hub.toEmployees(companyId, employeeIds, {type: 'ptt.noted', data: {channelId, transmissionId}});
-    if (isNews) {
+    if (hasNewHearing) {
       const data = {channelId, transmissionId, heardCount};
       hub.toEmployees(companyId, memberIds, {type: 'ptt.heard', data});
     }
@@ -83,7 +83,7 @@ export class PlayBatch {
 
   add(play: Play): void {
     if (this.waiting.length >= MAX_WAITING_PLAYS) {
-      throw new Refusal(429, 'slow_down', 'Too much at once. Try again in a moment.');
+      throw slowDown();
     }
     this.waiting.push(play);
   }

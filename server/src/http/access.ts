@@ -3,7 +3,7 @@ import {RateLimiterMemory} from 'rate-limiter-flexible';
 
 import type {Caller} from '../auth/caller';
 import {authenticate} from '../auth/sessions';
-import {Refusal} from '../refusal';
+import {Refusal, slowDown} from '../refusal';
 import type {Services} from '../services';
 
 export const SESSION_COOKIE = 'earshot_session';
@@ -35,7 +35,7 @@ export function requireSession(services: Services): RequestHandler {
   return async (req, res, next) => {
     const caller = await authenticate(services, tokenOf(req, publicUrl));
     await requests.consume(caller.employeeId).catch(() => {
-      throw new Refusal(429, 'slow_down', 'Too many requests. Try again in a minute.');
+      throw slowDown('Too many requests. Try again in a minute.');
     });
     res.locals.caller = caller;
     next();

@@ -3,7 +3,7 @@ import {RateLimiterMemory} from 'rate-limiter-flexible';
 import type {NewMessage} from '@earshot/protocol';
 
 import {GroupCommit} from '../db/groupCommit';
-import {Refusal} from '../refusal';
+import {slowDown} from '../refusal';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {type SocketPost, refusePost, sendMessages} from './sendMessages';
@@ -28,7 +28,7 @@ export class SendQueue {
   async add(connection: Connection, draft: NewMessage): Promise<void> {
     const {companyId, employeeId: senderId} = connection.caller;
     await this.rate.consume(senderId).catch(() => {
-      throw new Refusal(429, 'slow_down', 'Too many messages. Try again in a minute.');
+      throw slowDown('Too many messages. Try again in a minute.');
     });
     const post = {connection, senderId, draft};
     const unanswered = this.unanswered.get(connection) ?? new Set();

@@ -1,7 +1,7 @@
 import {CLOSE_CODES, type ClientEventType, clientEvents, decodeAudioFrame} from '@earshot/protocol';
 
 import type {EventHandler, Feature} from '../feature';
-import {Refusal} from '../refusal';
+import {Refusal, slowDown} from '../refusal';
 import type {Services} from '../services';
 import type {Connection} from './connection';
 import {type RawEvent, readEvent} from './readEvent';
@@ -76,7 +76,7 @@ export class Dispatcher {
       throw new Refusal(400, 'unknown_event', 'This server does not know that event');
     }
     if (this.waitingBytes > MAX_WAITING_BYTES) {
-      throw new Refusal(429, 'slow_down', 'Too much at once. Try again in a moment.');
+      throw slowDown();
     }
     const type = event.type as ClientEventType;
     const handle = feature.events[type] as EventHandler<ClientEventType>;
