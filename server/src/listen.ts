@@ -6,7 +6,7 @@ import {SetupProblem} from './setupProblem';
 /** Room for a whole site reconnecting at once. */
 const BACKLOG = 4096;
 
-/** Answers with the port, which is news when 0 was asked for. `setting` chose it. */
+/** Returns the port, which the system picks if 0 is given. `setting` is named in the error. */
 export async function listen(
   server: Server,
   host: string,

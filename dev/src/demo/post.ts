@@ -50,7 +50,7 @@ export async function post(
   const [outcome] = await services.db.transaction(transaction =>
     storeMessages(services, companyId, [entry], transaction),
   );
-  if (outcome?.is !== 'stored') {
+  if (outcome?.status !== 'stored') {
     throw new Error('A demo message was not stored', {cause: outcome});
   }
   return outcome.message;

@@ -10,7 +10,7 @@ export function seatOfPhone(call: LockedCall, {caller}: Connection): CallSeatRow
   return call.seats.find(seat => seat.sessionId === caller.sessionId);
 }
 
-/** The callee's seat, for as long as any of their phones may still answer. */
+/** The callee's seat, while one of their phones may still answer. */
 export function ringingSeatOf(call: LockedCall, {caller}: Connection): CallSeatRow | undefined {
   return call.seats.find(seat => seat.employeeId === caller.employeeId && !seat.sessionId);
 }

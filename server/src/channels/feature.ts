@@ -11,7 +11,7 @@ import {Recorder} from './recorder';
 import {addAdminRoutes, addMemberRoutes} from './routes';
 
 const LIVE_SWEEP_MS = SECOND_MS / 2;
-const MENDING_SWEEP_MS = 2 * SECOND_MS;
+const REPAIR_SWEEP_MS = 2 * SECOND_MS;
 
 export function channelsFeature(services: Services): Feature {
   const recorder = new Recorder(services);
@@ -39,10 +39,14 @@ export function channelsFeature(services: Services): Feature {
     },
     sweeps: [
       {name: 'floors', everyMs: LIVE_SWEEP_MS, run: () => floors.sweep()},
-      {name: 'lost floor news', everyMs: MENDING_SWEEP_MS, run: () => floors.mendLostNews()},
+      {
+        name: 'lost floor releases',
+        everyMs: REPAIR_SWEEP_MS,
+        run: () => floors.resendLostReleases(),
+      },
       {name: 'audiences', everyMs: LIVE_SWEEP_MS, run: () => audiences.sweep()},
       {name: 'plays', everyMs: LIVE_SWEEP_MS, run: () => plays.store()},
-      {name: 'unstored transmissions', everyMs: MENDING_SWEEP_MS, run: () => recorder.retry()},
+      {name: 'unstored transmissions', everyMs: REPAIR_SWEEP_MS, run: () => recorder.retry()},
       {name: 'old transmissions', everyMs: MINUTE_MS, run: () => deleteOldTransmissions(services)},
     ],
   };

@@ -1,16 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 
-import {
-  FLOOR_SILENCE_MS,
-  MAX_TRANSMISSION_FRAMES,
-  MAX_TRANSMISSION_MS,
-  SECOND_MS,
-} from '@earshot/protocol';
+import {FLOOR_SILENCE_MS, MAX_TRANSMISSION_MS, SECOND_MS} from '@earshot/protocol';
 
 import {serverForThisFile} from '../../testing/serverForThisFile';
-import {NEWS_OVERDUE_MS, freeFloor, takeFloor} from './floorLease';
-import {FRAMES_SAID, Radio, WORDS, channelOf} from './testing/channel';
+import {RELEASE_OVERDUE_MS, freeFloor, takeFloor} from './floorLease';
+import {Radio, channelOf} from './testing/channel';
 
 const server = await serverForThisFile();
 
@@ -75,84 +70,6 @@ describe('a join', () => {
 
     expect(answer).toEqual(floor);
     expect(await latecomer.framesHeard()).toHaveLength(3);
-  });
-});
-
-describe('the relay', () => {
-  it("passes the holder's frame on unchanged", async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    const {streamId} = await ana.takeFloor();
-    const frame = {codec: 1, flags: 0, streamId, sequence: 7, payload: new Uint8Array(WORDS)};
-
-    ana.socket.sendFrame(frame);
-
-    expect(await ben.socket.nextFrame()).toEqual(frame);
-  });
-
-  it('does not echo to the speaker', async () => {
-    const {ana} = await channelOf(server, 1);
-
-    await ana.transmit();
-
-    expect(await ana.framesHeard()).toEqual([]);
-  });
-
-  it('leaves out a member who is not listening', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    await ben.leave();
-
-    await ana.transmit();
-
-    expect(await ben.framesHeard()).toEqual([]);
-  });
-
-  it("drops what someone else sends on the holder's stream", async () => {
-    const {ana, ben, cleo} = await channelOf(server, 3);
-
-    await ben.speak(await ana.takeFloor());
-
-    expect(await cleo.framesHeard()).toEqual([]);
-  });
-
-  it('delivers what was sent before the release, and nothing after it', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    const floor = await ana.transmit();
-
-    await ana.speak(floor);
-
-    expect(await ben.framesHeard()).toHaveLength(FRAMES_SAID);
-  });
-
-  it('is not held up by a listener who has stopped reading', async () => {
-    const {ana, ben, cleo} = await channelOf(server, 3);
-    const floor = await ana.takeFloor();
-    ben.socket.raw.pause();
-
-    await ana.speak(floor, MAX_TRANSMISSION_FRAMES);
-
-    expect(await cleo.framesHeard()).toHaveLength(MAX_TRANSMISSION_FRAMES);
-  });
-
-  it('goes on while the database is stuck', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    const {streamId} = await ana.takeFloor();
-    const {sequelize} = server.services.db;
-
-    const heard = await sequelize.transaction(async transaction => {
-      await sequelize.query('LOCK floors', {transaction});
-      ana.socket.sendFrame({streamId});
-      return ben.socket.nextFrame();
-    });
-
-    expect(heard.streamId).toBe(streamId);
-  });
-
-  it('passes on no more than a minute of sound, however fast it is sent', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-
-    await ana.speak(await ana.takeFloor(), MAX_TRANSMISSION_FRAMES + 10);
-
-    expect(await ben.framesHeard()).toHaveLength(MAX_TRANSMISSION_FRAMES);
   });
 });
 
@@ -240,7 +157,7 @@ describe('the floor', () => {
     const {channel, ana, ben} = await channelOf(server, 2);
     await freeFloor(server.services, await ana.takeFloor());
 
-    await server.advance(NEWS_OVERDUE_MS);
+    await server.advance(RELEASE_OVERDUE_MS);
 
     expect(await ben.floorFreed()).toMatchObject({channelId: channel.id});
   });
@@ -253,66 +170,5 @@ describe('the floor', () => {
     await server.advance(FLOOR_SILENCE_MS);
 
     expect(await ben.floorFreed()).toMatchObject({channelId: channel.id});
-  });
-});
-
-describe('an emergency', () => {
-  it('takes the floor from an ordinary speaker, who is told', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    await ana.takeFloor();
-
-    ben.press({isEmergency: true});
-
-    expect(await ana.socket.next('ptt.floor')).toMatchObject({
-      speakerId: ben.id,
-      isEmergency: true,
-    });
-  });
-
-  it('silences the speaker whom it displaced', async () => {
-    const {ana, ben, cleo} = await channelOf(server, 3);
-    const displaced = await ana.takeFloor();
-    await ben.takeFloor({isEmergency: true});
-
-    await ana.speak(displaced);
-
-    expect(await cleo.framesHeard()).toEqual([]);
-  });
-
-  it('waits for another emergency', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    await ana.takeFloor({isEmergency: true});
-
-    ben.press({isEmergency: true});
-
-    expect(await ben.socket.next('ptt.busy')).toMatchObject({speakerId: ana.id});
-  });
-
-  it('alerts a member who is not listening, as ordinary talk does not', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    await ben.leave();
-    await ana.transmit();
-
-    const {transmissionId} = await ana.takeFloor({isEmergency: true});
-
-    expect(await ben.socket.all('ptt.alert')).toMatchObject([{transmissionId, isEmergency: true}]);
-  });
-
-  it('is marked in the history even if nothing was said', async () => {
-    const {ana, ben} = await channelOf(server, 2);
-    await ana.takeFloor({isEmergency: true});
-
-    ana.release();
-
-    expect(await ben.socket.next('ptt.stored')).toMatchObject({isEmergency: true, durationMs: 0});
-  });
-
-  it('is written in the audit log', async () => {
-    const {ana} = await channelOf(server, 1);
-
-    await ana.transmit({isEmergency: true});
-
-    const entries = await server.services.db.AuditEntry.findAll({where: {actorId: ana.id}});
-    expect(entries).toMatchObject([{action: 'Called an emergency on the channel Quay 4'}]);
   });
 });

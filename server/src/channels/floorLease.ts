@@ -11,11 +11,11 @@ import {groupRead} from '../db/groupRead';
 import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
 
-export const NEWS_OVERDUE_MS = 2 * SECOND_MS;
+export const RELEASE_OVERDUE_MS = 2 * SECOND_MS;
 
 export interface VersionedFloor {
   floor: Floor;
-  /** Goes up at each change, so that news from two nodes can be put in order. */
+  /** Goes up at each change, so that changes from two nodes can be put in order. */
   version: number;
 }
 
@@ -36,7 +36,7 @@ const NEXT_VERSION = `version = greatest(f.version + 1, extract(epoch FROM $now:
 // the higher version and displaces the speaker, and a floor that was not freed runs out.
 const COMMIT_WITHOUT_FLUSH = `set_config('synchronous_commit', 'off', true) = 'off'`;
 
-// A change brings back whom to tell, so that a press costs one round trip to the database.
+// A change also returns the members to tell, so that a press costs one round trip to the database.
 const CHANGE_COLUMNS = `${FLOOR_JSON} AS floor, f.version::float8,
   c.company_id AS "companyId", c.name, c.kind,
   to_json(ARRAY(SELECT employee_id FROM channel_members WHERE channel_id = c.id)) AS "memberIds"`;
@@ -137,7 +137,7 @@ export function freeExpiredFloors({db, clock}: Services): Promise<FloorChange[]>
   );
 }
 
-/** Those of these floors that have been free for a while, so that the news should have arrived. */
+/** The floors that were freed so long ago that every node should have been told by now. */
 export function findLongFreeFloors(
   {db, clock}: Services,
   channelIds: string[],
@@ -146,6 +146,6 @@ export function findLongFreeFloors(
     db,
     `SELECT ${CHANGE_COLUMNS} FROM floors f JOIN channels c ON c.id = f.channel_id
      WHERE f.channel_id = ANY($channelIds) AND f.speaker_id IS NULL AND f.expires_at <= $freedBy`,
-    {channelIds, freedBy: new Date(clock.now() - NEWS_OVERDUE_MS)},
+    {channelIds, freedBy: new Date(clock.now() - RELEASE_OVERDUE_MS)},
   );
 }

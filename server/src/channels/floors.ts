@@ -24,7 +24,7 @@ import {Turn} from './turn';
 
 type Press = ClientEventData<'ptt.press'>;
 
-/** This node's part in floor control: the turns of its own speakers, and news of everyone's. */
+/** Runs the turns of this node's speakers, and tells this node's phones of every floor change. */
 export class Floors {
   private readonly turnsByChannel = new Map<string, Turn>();
   private readonly latestByChannel = new Map<string, VersionedFloor>();
@@ -34,7 +34,9 @@ export class Floors {
     private readonly services: Services,
     private readonly recorder: Recorder,
   ) {
-    this.signal = services.hub.defineSignal('floor', (_companyId, change) => this.hear(change));
+    this.signal = services.hub.defineSignal('floor', (_companyId, change) =>
+      this.applyChange(change),
+    );
   }
 
   /** How the floor stands, for a member. */
@@ -91,11 +93,13 @@ export class Floors {
   }
 
   /** A node can fail between freeing a floor and saying so. Phones would then show it busy for good. */
-  async mendLostNews(): Promise<void> {
+  async resendLostReleases(): Promise<void> {
     const held = [...this.latestByChannel.values()].filter(({floor}) => floor.speakerId !== null);
     if (held.length > 0) {
       const channelIds = held.map(({floor}) => floor.channelId);
-      (await findLongFreeFloors(this.services, channelIds)).forEach(change => this.hear(change));
+      (await findLongFreeFloors(this.services, channelIds)).forEach(change =>
+        this.applyChange(change),
+      );
     }
   }
 
@@ -109,7 +113,7 @@ export class Floors {
       isEmergency,
     };
     const change = await takeFloor(this.services, floor);
-    // An emergency can take the floor away before word of this grant is back from the database.
+    // An emergency can take the floor away before the database has confirmed this grant.
     if (!change || this.newerThan(change)) {
       return false;
     }
@@ -146,8 +150,8 @@ export class Floors {
     }
   }
 
-  /** Runs on every node. News that was overtaken on its way is dropped, so phones hear it in order. */
-  private hear({floor, version, companyId, memberIds}: FloorChange): void {
+  /** Runs on every node. A change that a newer one overtook is dropped, so phones get them in order. */
+  private applyChange({floor, version, companyId, memberIds}: FloorChange): void {
     if (this.newerThan({floor, version})) {
       return;
     }

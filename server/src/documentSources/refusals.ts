@@ -27,7 +27,7 @@ export function addressRefused(): Refusal {
   );
 }
 
-export function isPassingTrouble(status: number): boolean {
+export function isTemporaryFailure(status: number): boolean {
   return status === 429 || status >= 500;
 }
 
@@ -45,6 +45,6 @@ export function refusalForStatus(status: number): Refusal {
     case 423:
       return new Refusal(409, 'source_conflict', 'This file is locked or has no content');
     default:
-      return isPassingTrouble(status) ? unreachable() : misconfigured();
+      return isTemporaryFailure(status) ? unreachable() : misconfigured();
   }
 }

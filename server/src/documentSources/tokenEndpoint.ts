@@ -7,7 +7,7 @@ import type {Services} from '../services';
 import {clientSecretOf} from './clientSecret';
 import {type SourceRequest, guardedFetch, parseAnswer} from './guardedFetch';
 import type {SourceRow} from './models';
-import {SignInNeeded, isPassingTrouble, misconfigured, unreachable} from './refusals';
+import {SignInNeeded, isTemporaryFailure, misconfigured, unreachable} from './refusals';
 
 export interface Tokens {
   accessToken: string;
@@ -32,7 +32,7 @@ function post(services: Services, request: SourceRequest): Promise<Response> {
     services,
     {...request, method: 'POST', redirect: 'manual'},
     async response => {
-      if (isPassingTrouble(response.status)) {
+      if (isTemporaryFailure(response.status)) {
         throw unreachable();
       }
       return Response.json(await parseAnswer(response, JSON.parse));

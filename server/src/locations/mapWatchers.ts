@@ -8,7 +8,7 @@ import {encodeEvent} from '../socket/connection';
 import {readLocations} from './readLocations';
 
 const SIGNAL = 'location';
-/** The rest after each batch of news, in which the next one gathers. */
+/** The pause after each batch of moves, during which the next batch collects. */
 const GATHER_MS = 500;
 
 type News = {changedId: string} | {newcomer: Connection};

@@ -33,7 +33,7 @@ export async function postMissedCall(
     },
   };
   const [outcome] = await storeMessages(services, companyId, [post], transaction);
-  if (outcome?.is === 'stored') {
+  if (outcome?.status === 'stored') {
     const {memberIds, message} = outcome;
     afterCommit(transaction, () => {
       services.hub.toEmployees(companyId, memberIds, {type: 'message.new', data: message});

@@ -30,14 +30,14 @@ async function remindMembers(
 }
 
 function answer(services: Services, companyId: string, outcome: Outcome<SocketPost>): void {
-  if (outcome.is === 'refused') {
+  if (outcome.status === 'refused') {
     refusePost(services, outcome.post, outcome.refusal);
     return;
   }
   const {connection} = outcome.post;
   const data = outcome.message;
   connection.send({type: 'message.ack', data});
-  if (outcome.is === 'stored') {
+  if (outcome.status === 'stored') {
     services.hub.toEmployees(
       companyId,
       outcome.memberIds,
@@ -61,7 +61,7 @@ export async function sendMessages(
   for (const outcome of outcomes) {
     answer(services, companyId, outcome);
   }
-  const stored = outcomes.filter(outcome => outcome.is === 'stored');
+  const stored = outcomes.filter(outcome => outcome.status === 'stored');
   pushMessages(
     services,
     stored.map(outcome => outcome.message),

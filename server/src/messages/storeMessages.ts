@@ -13,9 +13,9 @@ import {insertMessages} from './insertMessages';
 import {type Post, composeMessage} from './post';
 
 export type Outcome<P extends Post> =
-  | {is: 'stored'; post: P; message: Message; memberIds: string[]}
-  | {is: 'repeated'; post: P; message: Message}
-  | {is: 'refused'; post: P; refusal: Refusal};
+  | {status: 'stored'; post: P; message: Message; memberIds: string[]}
+  | {status: 'repeated'; post: P; message: Message}
+  | {status: 'refused'; post: P; refusal: Refusal};
 
 /** Each conversation's present members, by its id. */
 type Members = Map<string, string[]>;
@@ -128,12 +128,17 @@ export async function storeMessages<P extends Post>(
   return posts.map(post => {
     const message = stored.get(post);
     if (message) {
-      return {is: 'stored', post, message, memberIds: members.get(message.conversationId) ?? []};
+      return {
+        status: 'stored',
+        post,
+        message,
+        memberIds: members.get(message.conversationId) ?? [],
+      };
     }
     const original = earlier.get(post.draft.id);
     if (original?.senderId === post.senderId) {
-      return {is: 'repeated', post, message: toMessage(key, original, post.senderId)};
+      return {status: 'repeated', post, message: toMessage(key, original, post.senderId)};
     }
-    return {is: 'refused', post, refusal: refusalOf(post, members)};
+    return {status: 'refused', post, refusal: refusalOf(post, members)};
   });
 }

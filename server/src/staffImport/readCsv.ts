@@ -10,7 +10,7 @@ import {
   MAX_COLUMNS,
   type Sheet,
   type SheetRow,
-  saysSomething,
+  hasLetterOrDigit,
   tooManyRows,
   unreadableFile,
 } from './sheet';
@@ -85,7 +85,7 @@ export async function readCsv(bytes: Uint8Array): Promise<Sheet> {
       if (info.records > MAX_RECORDS) {
         throw tooManyRows();
       }
-      if (saysSomething(record)) {
+      if (hasLetterOrDigit(record)) {
         rows.push({number: info.records + info.empty_lines, cells: record});
       }
     }

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import {MAX_IMPORT_BYTES, SECOND_MS} from '@earshot/protocol';
 
 import {paced} from '../paced';
-import {MAX_COLUMNS, type Sheet, saysSomething, unreadableFile} from './sheet';
+import {MAX_COLUMNS, type Sheet, hasLetterOrDigit, unreadableFile} from './sheet';
 
 const CONVERTER = fileURLToPath(new URL('./workbookToJson.js', import.meta.url));
 const CONVERTER_HEAP_MB = 192;
@@ -72,7 +72,7 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
     if (sheets.at(-1)?.name !== row.sheet) {
       sheets.push({name: row.sheet, rows: []});
     }
-    if (saysSomething(cells)) {
+    if (hasLetterOrDigit(cells)) {
       sheets.at(-1)?.rows.push({number: row.number, cells});
     }
   }

@@ -24,7 +24,7 @@ export function isFilled(cell: string): boolean {
 }
 
 /** False for an empty row, and for a ruled line such as `-----`. */
-export function saysSomething(cells: string[]): boolean {
+export function hasLetterOrDigit(cells: string[]): boolean {
   return cells.some(cell => /[\p{L}\p{N}]/u.test(cell));
 }
 

@@ -5,13 +5,13 @@ import type {Services} from '../services';
 
 /**
  * The counter never falls behind the clock. So a database that has lost its last commits, in a
- * failover say, does not give out places again that phones already hold.
+ * failover say, does not give out seqs again that phones already hold.
  */
 const SEQS_A_MILLISECOND = 100;
 
 /**
- * Takes the next `count` places in the company's order of changes, and answers with the first.
- * The counter stays locked until the commit. So places follow commit order, which is what a sync
+ * A seq numbers a change in its company's order. This takes `count` of them and returns the first.
+ * The counter stays locked until the commit. So seqs follow commit order, which is what a sync
  * cursor relies on, and whatever a transaction reads after this no other writer can be changing.
  */
 export async function reserveSeqs(
@@ -31,7 +31,7 @@ export async function reserveSeqs(
   return Number(counter?.lastSeq) - count + 1;
 }
 
-/** A transaction that holds the company's counter from its start, and has one place to use. */
+/** A transaction that holds the company's counter from its start, and has one seq to use. */
 export function inChangeOrder<T>(
   services: Services,
   companyId: string,

@@ -7,22 +7,22 @@ import type {Services} from '../services';
 
 /** How far a company's changes have got. */
 export interface Head {
-  /** Every change up to this place has been committed. */
+  /** Every change up to this seq has been committed. */
   seq: number;
   /** PostgreSQL's own id for the counters' table. Restoring a dump changes it, which voids cursors. */
   epoch: string;
 }
 
 export interface SyncCursor {
-  /** The phone has every change up to this place, or will once its first sync is over. */
+  /** The phone has every change up to this seq, or will once its first sync is over. */
   seq: number;
-  /** A first sync goes back in time, and has still to bring the messages before this place. */
+  /** A first sync goes back in time, and has still to bring the messages before this seq. */
   beforeSeq?: number;
 }
 
 export interface DirectoryCursor {
   seq: number;
-  /** Many employees can share a place. This is the last of them that the phone has. */
+  /** Many employees can share a seq. This is the last of them that the phone has. */
   employeeId?: string;
 }
 

@@ -14,7 +14,7 @@ interface Change {
 
 export interface ChangePage {
   messageIds: string[];
-  /** The place of its last change, if more follow. */
+  /** The seq of its last change, if more follow. */
   stoppedAtSeq?: number;
 }
 
@@ -32,7 +32,7 @@ function firstPageOf(changes: Change[]): ChangePage {
 }
 
 /**
- * The messages that were sent or deleted between two places, or whose tick moved. Oldest first.
+ * The messages that were sent or deleted between two seqs, or whose tick moved. Oldest first.
  * Each part reads one index, and leaves it to `findMessages` to drop what the employee may not see.
  */
 export async function listChangedMessages(
