@@ -32,7 +32,7 @@ async function startCompany() {
   return dashboard;
 }
 
-/** Answers with what the employee signs in with: their number, and the company ID from their SMS. */
+/** Returns what the employee signs in with: their number, and the company ID from their SMS. */
 async function invite(dashboard: Page, fullName: string) {
   const phoneE164 = unusedPhoneNumber();
   await dashboard.getByRole('link', {name: 'Employees', exact: true}).click();

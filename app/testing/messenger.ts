@@ -50,7 +50,7 @@ export class PhoneChat {
     return this.thread;
   }
 
-  /** Answers with the message's id once it is in the outbox. */
+  /** Returns the message's id once it is in the outbox. */
   async send(body: string): Promise<string> {
     const id = this.phone.services.random.uuid();
     await this.messenger.send({id, conversationId: this.id, kind: 'text', body});

@@ -81,7 +81,7 @@ export async function transmitNumbered(
   return floor;
 }
 
-/** Plays the speaker out, and answers whether what came from it was this tone and nothing else. */
+/** Plays the speaker out, and returns whether what came from it was this tone and nothing else. */
 export function sounds(phone: Phone, tone: Tone): boolean {
   const reference = createFakeAudio();
   playTone(reference, tone);

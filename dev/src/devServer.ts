@@ -42,7 +42,7 @@ async function devGateways(): Promise<Gateways> {
   };
 }
 
-/** Starts the real server with stand-ins handed in, and answers with its address. */
+/** Starts the real server with stand-ins handed in, and returns its address. */
 export async function startDevServer(
   reach: Reach,
   serveDashboard?: (httpServer: http.Server) => Promise<RequestHandler>,

@@ -73,7 +73,7 @@ export function textOf(locator: Locator): () => Promise<string> {
   return async () => (await locator.allInnerTexts()).join(' ').replace(/\s+/g, ' ');
 }
 
-/** Answers with its path. It lasts until the test ends. */
+/** Returns its path. It lasts until the test ends. */
 async function saveFile(name: string, contents: string | Buffer): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'earshot-upload-'));
   onTestFinished(() => rm(folder, {recursive: true}));

@@ -29,7 +29,7 @@ export function encodeAudioFrame(frame: AudioFrame): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
-/** Answers null for bytes that are not an audio frame. The payload is a view, not a copy. */
+/** Returns null for bytes that are not an audio frame. The payload is a view, not a copy. */
 export function decodeAudioFrame(bytes: Uint8Array): AudioFrame | null {
   if (bytes.length < FRAME_HEADER_BYTES || bytes.length > MAX_AUDIO_FRAME_BYTES) {
     return null;

@@ -22,7 +22,7 @@ export class Chatter {
     return new Chatter(person, await person.connect(node), conversationId);
   }
 
-  /** Sends without waiting, and answers with the message's id. */
+  /** Sends without waiting, and returns the message's id. */
   type(body: string, id: string = randomUUID()): string {
     this.socket.send('message.send', {id, conversationId: this.conversationId, kind: 'text', body});
     return id;
@@ -96,7 +96,7 @@ export async function chatOf(server: TestServer, size: number) {
   return {company, admin, outsider, chat, members, ana, ben, cleo};
 }
 
-/** Adds employees who have no session, and answers with their ids. */
+/** Adds employees who have no session, and returns their ids. */
 export async function addCrowd(
   server: TestServer,
   companyId: string,

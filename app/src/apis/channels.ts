@@ -38,7 +38,7 @@ export async function fetchTransmissions(
   return data;
 }
 
-/** Answers null for one that is no longer kept. */
+/** Returns null for one that is no longer kept. */
 export async function fetchRecording(
   http: Http,
   transmissionId: string,

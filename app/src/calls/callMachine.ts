@@ -52,7 +52,7 @@ export function isLive(call: Call): call is LiveCall {
   return call.phase !== 'idle' && call.phase !== 'ended';
 }
 
-/** Answers with the same object when the event changes nothing. */
+/** Returns the same object when the event changes nothing. */
 export function nextCall(call: Call, event: CallEvent, serverNow: number): Call {
   switch (event.type) {
     case 'placed':

@@ -86,7 +86,7 @@ export interface Clipboard {
 }
 
 export interface BrowserSheet {
-  /** Answers with the address that the page returned to, or null if the sheet was dismissed. */
+  /** Returns the address that the page returned to, or null if the sheet was dismissed. */
   signIn(url: string, returnUrl: string): Promise<string | null>;
 }
 

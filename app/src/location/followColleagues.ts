@@ -13,7 +13,7 @@ function selectIsWatching(state: RootState): boolean {
   return selectIsMapOpen(state) && selectIsInFront(state) && selectIsOnline(state);
 }
 
-/** Has the server send positions while the map is being looked at. Answers with a way to ask again. */
+/** Has the server send positions while the map is being looked at. Returns a way to ask again. */
 export function followColleagues({socket, store, onClose}: SessionCore): () => void {
   function tellServer(): void {
     socket.send('location.watch', {isWatching: selectIsWatching(store.getState())});

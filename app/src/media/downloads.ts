@@ -26,7 +26,7 @@ export class Downloads {
     private readonly transfers: Transfers,
   ) {}
 
-  /** Answers with the file's URI, or with null if it was cancelled or the store shows a failure. */
+  /** Returns the file's URI, or null if it was cancelled or the store shows a failure. */
   async fetch(file: MediaFile): Promise<string | null> {
     const {attachmentId, key, path} = file;
     const onPhone = this.core.services.media.files.find(path);

@@ -15,7 +15,7 @@ export interface Media {
   audio: AudioTurns;
   downloads: Downloads;
   player: Player;
-  /** Answers with the attachment's id. Only a `Refused` is final: anything else is worth a retry. */
+  /** Returns the attachment's id. Only a `Refused` is final: anything else is worth a retry. */
   upload(messageId: string, payload: MediaPayload): Promise<string>;
   /** Stops these messages' transfers and removes their files from the phone. */
   forget(messageIds: string[]): Promise<void>;

@@ -16,10 +16,10 @@ import {addLocalChat, writeDraft} from './tables/chats';
 
 /** Each resolves once the store shows the change. Only the first two work offline. */
 export interface ChatActions {
-  /** Answers with the conversation's id. */
+  /** Returns the conversation's id. */
   openDirect(employeeId: string): Promise<string>;
   saveDraft(conversationId: string, text: string): Promise<void>;
-  /** Answers with the conversation's id. */
+  /** Returns the conversation's id. */
   createGroup(title: string, otherIds: string[]): Promise<string>;
   rename(conversationId: string, title: string): Promise<void>;
   addMembers(conversationId: string, employeeIds: string[]): Promise<void>;

@@ -79,7 +79,7 @@ export interface MessengerEvents {
 
 /** What the messenger needs done with the files that messages carry. */
 export interface MessageFiles {
-  /** Answers with the attachment's id. Only a `Refused` is final. */
+  /** Returns the attachment's id. Only a `Refused` is final. */
   upload(messageId: string, payload: MediaPayload): Promise<string>;
   forget(messageIds: string[]): Promise<void>;
 }

@@ -59,7 +59,7 @@ export class Socket {
     return () => this.events.off(type, listener);
   }
 
-  /** Answers whether it was sent. Nothing is queued for later. */
+  /** Returns whether it was sent. Nothing is queued for later. */
   send<T extends ClientEventType>(type: T, data: ClientEventInput<T>): boolean {
     return this.write(JSON.stringify({type, data}));
   }

@@ -52,7 +52,7 @@ export class Replayer {
     this.core.store.dispatch(replayChanged(null));
   }
 
-  /** Answers whether to go on to the next. */
+  /** Returns whether to go on to the next. */
   private async playOne(transmission: TransmissionRef, signal: AbortSignal): Promise<boolean> {
     const {http, store, services} = this.core;
     store.dispatch(replayChanged(transmission.transmissionId));

@@ -28,7 +28,7 @@ export type Meter = keyof Meters;
 
 export interface WalkieTalkie {
   refresh(): Promise<void>;
-  /** Answers with the id of the channel with a colleague, or of a group chat's. */
+  /** Returns the id of the channel with a colleague, or of a group chat's. */
   open(target: ChannelTarget): Promise<string>;
   setListening(channelId: string, isOn: boolean): void;
   press(channelId: string, options?: {isEmergency: boolean}): void;

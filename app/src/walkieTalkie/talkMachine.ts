@@ -40,7 +40,7 @@ export function isActive(talk: Talk): talk is ActiveTalk {
   return talk.phase === 'requesting' || talk.phase === 'speaking';
 }
 
-/** Answers with the same object when the event changes nothing, as for a late answer to an old press. */
+/** Returns the same object when the event changes nothing, as for a late answer to an old press. */
 export function nextTalk(talk: Talk, event: TalkEvent): Talk {
   switch (event.type) {
     case 'pressed':

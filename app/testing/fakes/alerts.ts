@@ -38,7 +38,7 @@ class FakeTray implements Tray {
   list = async () => this.notices.map(notice => notice.subject);
   setBadge = async (count: number) => void (this.badge = count);
 
-  /** Answers with the notices once they meet the condition. */
+  /** Returns the notices once they meet the condition. */
   async until(condition: (notices: Notice[]) => unknown): Promise<Notice[]> {
     while (!condition(this.notices)) {
       await once(this.changes, 'change');

@@ -60,7 +60,7 @@ function createFakeSpeaker() {
       };
     },
     isOpen: () => queues.size > 0,
-    /** Lets `ms` of sound out, and answers with what was heard. */
+    /** Lets `ms` of sound out, and returns what was heard. */
     play(ms: number): Samples {
       const heard = new Float32Array(samplesIn(ms));
       for (let played = 0; played < heard.length;) {

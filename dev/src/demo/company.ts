@@ -10,7 +10,7 @@ import {DEMO_STAFF, type DemoPerson, FOUNDED_DAYS_AGO} from './staff';
 /** Each demo employee as a caller, so that seeds can act through the server's own functions. */
 export type DemoCrew = Record<DemoPerson, Caller>;
 
-/** Answers null if the company is there already, also when another process is just adding it. */
+/** Returns null if the company is there already, also when another process is just adding it. */
 export async function addDemoCompany(services: Services): Promise<DemoCrew | null> {
   const {db, keys} = services;
   const companyId = randomUUID();

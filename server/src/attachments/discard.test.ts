@@ -8,7 +8,7 @@ import {download, offer, pairOn, send, upload, urlOf, watchStorage} from './test
 const server = await serverForThisFile();
 const {ana, ben} = await pairOn(server);
 
-/** Answers with the URL that the recipient held before the deletion. */
+/** Returns the URL that the recipient held before the deletion. */
 async function sendAndDelete(): Promise<string> {
   const attachmentId = await upload(ana, {thumbnail: 'small'});
   const socket = await offer(ana, ben, attachmentId);

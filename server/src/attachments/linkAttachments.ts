@@ -35,7 +35,7 @@ export async function claimAttachment(
   return claimed;
 }
 
-/** Answers with each file's facts by message id. A message that is left out may not use its file. */
+/** Returns each file's facts by message id. A message that is left out may not use its file. */
 export async function linkAttachments(
   services: Services,
   claims: (Claim & {messageId: string})[],

@@ -32,7 +32,7 @@ export function signedUrl(services: Services, method: Method, file: FileAddress)
   return `${services.settings.publicUrl}/files/${file.id}/${file.part}?${query}`;
 }
 
-/** Takes the fields of a URL's path and query, and answers with the file that they open. */
+/** Takes the fields of a URL's path and query, and returns the file that they open. */
 export function checkSignedUrl(services: Services, method: Method, fields: unknown): FileAddress {
   const {data: url} = signedFields.safeParse(fields);
   if (

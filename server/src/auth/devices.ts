@@ -33,7 +33,7 @@ export async function listDevices(
   }));
 }
 
-/** Closes their sockets and stops their pushes too, and answers with how many sessions there were. */
+/** Closes their sockets and stops their pushes too, and returns how many sessions there were. */
 export async function endSessions(
   {db, clock, hub}: Services,
   {companyId, ...which}: Sessions,

@@ -25,7 +25,7 @@ export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
-/** Answers with the token, which is never seen again: only its hash is stored. */
+/** Returns the token, which is never seen again: only its hash is stored. */
 export async function startSession(
   {db, clock}: Services,
   device: {employeeId: string; deviceName: string | null},

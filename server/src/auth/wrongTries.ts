@@ -60,7 +60,7 @@ export async function recordWrongTry(
   return lockedRefusal(expiresAt, clock.now());
 }
 
-/** Answers whether there was a lock. A count below the limit stays, as its code is still live. */
+/** Returns whether there was a lock. A count below the limit stays, as its code is still live. */
 export async function liftLock(
   {db}: Services,
   owner: CodeOwner,

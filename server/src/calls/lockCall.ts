@@ -49,7 +49,7 @@ const findSeat = groupRead(async (db, employeeIds) => {
   return seats.map(({employeeId, callId}) => ({id: employeeId, callId}));
 });
 
-/** Runs `act` on the call that the caller has a seat in. Answers null if they are free. */
+/** Runs `act` on the call that the caller has a seat in. Returns null if they are free. */
 export async function withCurrentCall<T>(
   services: Services,
   {employeeId}: Caller,

@@ -59,7 +59,7 @@ const findMembersFloor = groupRead((db, pairs) =>
   ),
 );
 
-/** Answers null unless the caller is a member. */
+/** Returns null unless the caller is a member. */
 export async function findFloor(
   {db}: Services,
   {employeeId}: Caller,
@@ -69,7 +69,7 @@ export async function findFloor(
 }
 
 /**
- * The one statement that decides who speaks, on any number of nodes. Answers null if the floor is
+ * The one statement that decides who speaks, on any number of nodes. Returns null if the floor is
  * taken or the speaker is not a member. An emergency outranks anything but another emergency.
  */
 export async function takeFloor(
@@ -95,7 +95,7 @@ export async function takeFloor(
   return row ?? null;
 }
 
-/** Answers null if the floor has passed to someone else meanwhile. */
+/** Returns null if the floor has passed to someone else meanwhile. */
 export async function freeFloor(
   {db, clock}: Services,
   {channelId, transmissionId}: HeldFloor,

@@ -28,7 +28,7 @@ export class Turn {
     return Math.min(this.lastFrameAt + FLOOR_SILENCE_MS, this.startedAt + MAX_TRANSMISSION_MS);
   }
 
-  /** Answers whether the frame came in time to be part of the turn. */
+  /** Returns whether the frame came in time to be part of the turn. */
   accept(frame: Uint8Array, now: number): boolean {
     if (now >= this.deadline) {
       return false;

@@ -17,7 +17,7 @@ import {checkGroupSize, insertConversation} from './members';
 
 type Starter = Pick<Caller, 'companyId' | 'employeeId'>;
 
-/** Answers with the id of the two people's one direct chat. */
+/** Returns the id of the two people's one direct chat. */
 export async function ensureDirectChat(
   services: Services,
   {companyId, employeeId: createdBy}: Starter,

@@ -3,7 +3,7 @@ import {QueryTypes, type Transaction} from 'sequelize';
 import type {Db} from './openDatabase';
 
 /**
- * Runs SQL that names its values as `$name`, and answers with its rows. A bigint arrives as a
+ * Runs SQL that names its values as `$name`, and returns its rows. A bigint arrives as a
  * string, so select one `::float8` to get a number.
  */
 export function queryRows<Row extends object>(

@@ -39,7 +39,7 @@ export function redirectUriOf({settings}: Services): string {
   return settings.publicUrl + CALLBACK_PATH;
 }
 
-/** Answers with the page for the browser sheet to open. */
+/** Returns the page for the browser sheet to open. */
 export async function startSignIn(services: Services, account: Account): Promise<string> {
   const {source} = account;
   const key = await services.keys.forCompany(source.companyId);
@@ -58,7 +58,7 @@ export async function startSignIn(services: Services, account: Account): Promise
   }).href;
 }
 
-/** Answers false if the employee declined on the source's own page. */
+/** Returns false if the employee declined on the source's own page. */
 export async function finishSignIn(
   services: Services,
   account: Account,

@@ -32,7 +32,7 @@ async function findPendingChange(
 
 /**
  * A number is the key to its account, so an administrator can set it only for someone who has never
- * signed in. Answers with the audit log's words, or null if nothing changed.
+ * signed in. Returns the audit log's words, or null if nothing changed.
  */
 export async function enterNumber(
   services: Services,

@@ -6,7 +6,7 @@ import {queryRows} from '../db/queryRows';
 import type {Services} from '../services';
 import {sealContent} from './content';
 
-/** Answers with the ids that were new. */
+/** Returns the ids that were new. */
 export async function insertMessages(
   {db}: Services,
   key: Buffer,

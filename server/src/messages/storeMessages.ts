@@ -107,7 +107,7 @@ function refusalOf(post: Post, members: Members): Refusal {
 }
 
 /**
- * Answers with what became of each post, in order. One that is refused or repeated takes nothing
+ * Returns what became of each post, in order. One that is refused or repeated takes nothing
  * from the others. A batch of new texts costs three statements, whatever its size.
  */
 export async function storeMessages<P extends Post>(

@@ -73,7 +73,7 @@ export class Roster {
     }
   }
 
-  /** Answers whether the node still had its lease, and with it its rows. */
+  /** Returns whether the node still had its lease, and with it its rows. */
   private async renewLease(): Promise<boolean> {
     const {db, clock} = this.services;
     const lease = {id: this.nodeId, until: new Date(clock.now() + PRESENCE_LEASE_MS)};

@@ -25,7 +25,7 @@ const GENUINE_RECEIPTS = `
   JOIN visible_messages message
     ON message.id = "messageId" AND viewer_id = "employeeId" AND sender_id <> "employeeId"`;
 
-/** Answers with the ids of the messages that gained a receipt. The first time given is kept. */
+/** Returns the ids of the messages that gained a receipt. The first time given is kept. */
 async function writeReceipts(
   {db, clock}: Services,
   receipts: NewReceipt[],

@@ -83,7 +83,7 @@ export async function payForSms(
   }
 }
 
-/** Answers whether the gateway took it. If not, its cost is given back. */
+/** Returns whether the gateway took it. If not, its cost is given back. */
 export async function sendPaidSms(
   services: Services,
   sms: PlannedSms,

@@ -12,7 +12,7 @@ export function endOfPeriod(now: number, periodMs: number): Date {
   return new Date((Math.floor(now / periodMs) + 1) * periodMs);
 }
 
-/** Answers with the new count. */
+/** Returns the new count. */
 export async function addToTally(
   {db, clock}: Services,
   {key, periodMs}: Tally,

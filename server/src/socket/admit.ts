@@ -45,7 +45,7 @@ async function signIn(services: Services, socket: WebSocket, token: string): Pro
   return connection;
 }
 
-/** Checks a socket's first frame. Answers null if the socket was turned away, or has gone. */
+/** Checks a socket's first frame. Returns null if the socket was turned away, or has gone. */
 export async function admit(
   services: Services,
   socket: WebSocket,

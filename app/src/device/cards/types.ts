@@ -18,7 +18,7 @@ export interface PhoneCalendar {
 }
 
 export interface PhoneContacts {
-  /** Answers null if the person backs out. */
+  /** Returns null if the person backs out. */
   pick(): Promise<ContactPayload | null>;
   /** Those whose name holds this one. */
   named(name: string): Promise<ContactPayload[]>;

@@ -28,16 +28,16 @@ export interface Transfer {
 /** Files move by their URI, so their content never enters JavaScript's memory. */
 export interface Files {
   sizeOf(uri: string): Promise<number>;
-  /** Answers with the file's URI, if all of it is on the phone. */
+  /** Returns the file's URI, if all of it is on the phone. */
   find(path: KeptPath): string | null;
-  /** Makes a copy that the system never clears, and answers with its URI. */
+  /** Makes a copy that the system never clears, and returns its URI. */
   keep(uri: string, path: KeptPath): Promise<string>;
   removeFolder(folder: string): void;
   /** Removes a picker's or the recorder's working copy. A file that is not ours is left alone. */
   discard(uri: string): void;
   /** Rejects only if no answer came. */
   upload(uri: string, url: string, transfer: Transfer): Promise<{status: number}>;
-  /** Answers with the file's URI. The system may clear it to make room. */
+  /** Returns the file's URI. The system may clear it to make room. */
   download(url: string, path: KeptPath, transfer: Transfer): Promise<string>;
   open(uri: string, mime: string): Promise<void>;
   share(uri: string, mime: string): Promise<void>;

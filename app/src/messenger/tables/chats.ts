@@ -101,7 +101,7 @@ export function addLocalChat(db: SqlQueries, chat: StoredChat): Promise<void> {
   ]);
 }
 
-/** Answers with the messages that it removed: someone who left and came back sees nothing earlier. */
+/** Returns the messages that it removed: someone who left and came back sees nothing earlier. */
 export async function writeChats(db: SqlQueries, conversations: Conversation[]): Promise<string[]> {
   const json = JSON.stringify(conversations);
   await db.run(

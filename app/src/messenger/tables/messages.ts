@@ -76,7 +76,7 @@ export async function writeMessages(
   );
 }
 
-/** Never moves a tick back. Answers with the conversations in which one moved. */
+/** Never moves a tick back. Returns the conversations in which one moved. */
 export async function advanceTicks(db: SqlQueries, ticks: TickUpdate[]): Promise<string[]> {
   const rows = await db.all<{conversation_id: string}>(
     `UPDATE messages SET tick_index = value ->> 1 FROM json_each(?)

@@ -63,7 +63,7 @@ export function markFailed(db: SqlQueries, id: string, failure: string): Promise
   return db.run(`UPDATE outbox SET state = 'failed', failure = ? WHERE id = ?`, [failure, id]);
 }
 
-/** Answers with their conversations. */
+/** Returns their conversations. */
 export async function failQueuedBy(
   db: SqlQueries,
   time: number,

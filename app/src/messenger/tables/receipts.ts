@@ -33,7 +33,7 @@ export function settleReceipts(db: SqlQueries, {state, messageIds}: Receipts): P
   );
 }
 
-/** Answers with those of them that are other people's, and had not been read on this phone. */
+/** Returns those of them that are other people's, and had not been read on this phone. */
 export function flagAsRead(
   db: SqlQueries,
   ids: string[],

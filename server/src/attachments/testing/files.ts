@@ -50,7 +50,7 @@ export async function bytesOf(response: Response): Promise<Buffer> {
   return Buffer.from(await response.arrayBuffer());
 }
 
-/** Sends it as a document with no payload, and answers with the socket that hears the outcome. */
+/** Sends it as a document with no payload, and returns the socket that hears the outcome. */
 export async function offer(sender: Person, recipient: Person, attachmentId: string) {
   const {body} = await sender.post('/conversations', {memberIds: [recipient.id]});
   const socket = await sender.connect();
@@ -68,7 +68,7 @@ async function storedFiles(server: TestServer): Promise<string[]> {
   return entries.filter(entry => entry.isFile()).map(file => path.join(file.parentPath, file.name));
 }
 
-/** Answers with a function that lists the files which have been stored since this call. */
+/** Returns a function that lists the files which have been stored since this call. */
 export async function watchStorage(server: TestServer) {
   const earlier = await storedFiles(server);
   return async () => (await storedFiles(server)).filter(file => !earlier.includes(file));

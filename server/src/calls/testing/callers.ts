@@ -14,7 +14,7 @@ export class Handset {
     readonly socket: TestSocket,
   ) {}
 
-  /** Answers with the call's id. */
+  /** Returns the call's id. */
   dial(callee: Person): string {
     const callId = randomUUID();
     this.socket.send('call.invite', {callId, calleeId: callee.id});

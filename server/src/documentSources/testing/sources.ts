@@ -43,7 +43,7 @@ export function manyNotes(count: number): Record<string, string> {
   );
 }
 
-/** Answers with the source's path, such as `/document-sources/<id>`. */
+/** Returns the source's path, such as `/document-sources/<id>`. */
 export async function addSourceAt(
   admin: HttpClient,
   origin: string,
@@ -56,7 +56,7 @@ export async function addSourceAt(
   return `/document-sources/${body.source.id}`;
 }
 
-/** Does what a person does in the browser sheet, and answers with the address that closes it. */
+/** Does what a person does in the browser sheet, and returns the address that closes it. */
 export async function chooseOnPage(pageUrl: string, choice: 'Allow' | 'Deny'): Promise<string> {
   const page = await (await fetch(pageUrl)).text();
   const link = page.match(new RegExp(`href="(.*)">${choice}`))![1]!;

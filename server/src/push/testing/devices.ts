@@ -4,7 +4,7 @@ import type {PushDevice} from '@earshot/protocol';
 
 import type {Person} from '../../../testing/company';
 
-/** Answers with the token. */
+/** Returns the token. */
 export async function registerIphone(person: Person, fields: Partial<PushDevice> = {}) {
   const device = {platform: 'ios', token: randomUUID(), ...fields};
   await person.post('/me/push-device', device);

@@ -3,7 +3,7 @@ import {SOURCE_RETURN_URL} from '@earshot/protocol';
 import {finishSourceSignIn, startSourceSignIn} from '../../../apis/documentSources';
 import type {Session} from '../../../session/openSession';
 
-/** Answers false if the person closed the browser sheet, or declined in it. */
+/** Returns false if the person closed the browser sheet, or declined in it. */
 export async function signInToSource(
   {http, services}: Session,
   sourceId: string,

@@ -29,7 +29,7 @@ export interface MessageFile {
   /** How far the transfer is, or why it stopped. */
   news: string | null;
   state: FileState;
-  /** Answers with the URI once the file is on the phone, or with null if it did not arrive. */
+  /** Returns the URI once the file is on the phone, or null if it did not arrive. */
   fetch(): Promise<string | null>;
   open(): void;
   share(): void;
