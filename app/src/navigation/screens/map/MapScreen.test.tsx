@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {MINUTE_MS} from '@earshot/protocol';
 
 import {directChat, idOf, openChat, threePhones} from '../../../../testing/chatScreens';
-import type {Phone} from '../../../../testing/phone';
+import {type Phone, phoneOf} from '../../../../testing/phone';
 import {renderApp} from '../../../../testing/renderApp';
 import {press} from '../../../../testing/screenActions';
 import {selectCall} from '../../../redux/callSlice';
@@ -104,6 +104,25 @@ it('shows sharing on the other screens, where it can be stopped', async () => {
   await press('Stop sharing your location');
 
   await waitFor(() => expect(ana.services.places.isTracking).toBe(false));
+});
+
+it('says so when it is the other phone of the same person that shares', async () => {
+  const workplace = await anaSharing();
+
+  await showMap(await phoneOf(workplace, workplace.people[0]));
+
+  expect(await screen.findByText('Your other phone is sharing it')).toBeOnTheScreen();
+});
+
+it('says that a pin stays for now when sharing is turned off with no signal', async () => {
+  const {ana} = await anaSharing();
+  await showMap(ana);
+  await screen.findByRole('button', {name: /^You, /});
+  ana.services.network.set({isConnected: false});
+
+  await press('Share my location', 'switch');
+
+  expect(await screen.findByText('Your pin goes once you are back online')).toBeOnTheScreen();
 });
 
 it('frames the live pins too, when a location message was drawn before they arrived', async () => {

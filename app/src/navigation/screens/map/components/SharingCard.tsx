@@ -15,6 +15,7 @@ import {ensurePermission} from '../../../../permissions/ensurePermission';
 import {selectIsOffline, selectIsOnline} from '../../../../redux/connectionSlice';
 import {useAppSelector} from '../../../../redux/hooks';
 import {
+  selectIsOwnPinLeaving,
   selectLocationOf,
   selectLocationsPhase,
   selectOwnShare,
@@ -85,6 +86,9 @@ export function SharingCard({onStarted}: SharingCardProps): ReactNode {
 function selectStatus(state: RootState, ownId: string): string {
   const own = selectOwnShare(state);
   const isOnMap = selectLocationOf(state, ownId) !== undefined;
+  if (!own && isOnMap && !selectIsOwnPinLeaving(state)) {
+    return 'Your other phone is sharing it';
+  }
   if (!own) {
     return isOnMap && selectIsOffline(state)
       ? 'Your pin goes once you are back online'
