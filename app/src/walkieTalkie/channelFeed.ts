@@ -36,6 +36,11 @@ function latestUnheardEmergency({floor, missed}: MemberChannel): TransmissionRef
   return unheard.filter(each => each.isEmergency).slice(-1);
 }
 
+/** A one-to-one channel whose other member was deactivated. It comes back if they do. */
+function isDeserted({kind, memberIds}: MemberChannel): boolean {
+  return kind === 'one_to_one' && memberIds.length < 2;
+}
+
 /** Keeps the store's channels and histories as the server has them. */
 export class ChannelFeed {
   private readonly eventsDuringFetches = new Set<UnknownAction[]>();
@@ -60,6 +65,7 @@ export class ChannelFeed {
     socket.on('channel.changed', channel => {
       const isNew = !selectChannel(store.getState(), channel.id);
       this.apply(channelChanged(channel));
+      this.removeDeserted();
       if (isNew) {
         this.catchUp();
       }
@@ -92,6 +98,7 @@ export class ChannelFeed {
       store.dispatch(channelsLoadFailed());
       throw error;
     }
+    this.removeDeserted();
     this.channels.flatMap(latestUnheardEmergency).forEach(this.onUnheardEmergency);
     await this.save();
   }
@@ -144,6 +151,10 @@ export class ChannelFeed {
   private remove(channelId: string): void {
     this.apply(channelRemoved(channelId));
     this.core.inBackground(this.save());
+  }
+
+  private removeDeserted(): void {
+    this.channels.filter(isDeserted).forEach(({id}) => this.remove(id));
   }
 
   private save(): Promise<void> {

@@ -290,3 +290,47 @@ describe('an emergency', () => {
     expect(ana.services.haptics.played).toEqual(['error']);
   });
 });
+
+describe('a one-to-one channel with someone who is deactivated', () => {
+  async function anaListeningToBen() {
+    const {ana, ben, workplace} = await anaOnChannel({isListening: false});
+    const {body} = await workplace.people[0].post('/channels', {employeeId: ben.id});
+    const channelId: string = body.channel.id;
+    await ana.until(state => selectChannel(state, channelId));
+    ana.session.walkieTalkie.setListening(channelId, true);
+    const makeBen = (status: string) =>
+      workplace.admin.patch(`/admin/employees/${ben.id}`, {status});
+    return {ana, channelId, makeBen};
+  }
+
+  it('is closed at once', async () => {
+    const {ana, channelId, makeBen} = await anaListeningToBen();
+
+    await makeBen('deactivated');
+
+    await ana.until(state => !selectChannel(state, channelId));
+    expect(selectListeningIds(ana.state)).toEqual([]);
+  });
+
+  it('is closed when the signal returns', async () => {
+    const {ana, channelId, makeBen} = await anaListeningToBen();
+    ana.services.network.set({isConnected: false});
+    await makeBen('deactivated');
+
+    ana.services.network.set({isConnected: true});
+
+    await ana.until(state => !selectChannel(state, channelId));
+    expect(selectListeningIds(ana.state)).toEqual([]);
+  });
+
+  it('comes back when they are reactivated', async () => {
+    const {ana, channelId, makeBen} = await anaListeningToBen();
+    await makeBen('deactivated');
+    await ana.until(state => !selectChannel(state, channelId));
+
+    await makeBen('active');
+
+    await ana.until(state => selectChannel(state, channelId));
+    expect(selectChannel(ana.state, channelId)?.memberIds).toHaveLength(2);
+  });
+});
