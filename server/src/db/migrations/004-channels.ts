@@ -67,7 +67,8 @@ CREATE TABLE hearings (
   heard_at timestamptz NOT NULL,
   PRIMARY KEY (transmission_id, employee_id)
 );
-CREATE INDEX ON hearings (employee_id);
+-- With only its first column, PostgreSQL would search all of a person's hearings to find one.
+CREATE INDEX ON hearings (employee_id, transmission_id);
 
 -- The other members at the time of a transmission who are members still.
 CREATE VIEW transmission_recipients AS
