@@ -110,6 +110,28 @@ it('says that someone on another call is busy', async () => {
   expect(await screen.findByText('They are on another call.')).toBeOnTheScreen();
 });
 
+it('offers only Close when the other person is deactivated in the middle of the call', async () => {
+  const {workplace, ana, ben} = await anaTalkingToBen();
+  const benId = ben.session.employeeId;
+  renderApp(ana);
+
+  await workplace.admin.patch(`/admin/employees/${benId}`, {status: 'deactivated'});
+
+  await screen.findByText('They can no longer be reached on Earshot.');
+  expect(screen.getByRole('button')).toHaveAccessibleName('Close');
+});
+
+it('does not claim to ring someone who has never signed in', async () => {
+  const {workplace, ana} = await anaAndBen();
+  const gus = {fullName: 'Gus Hale', phone: '+44 7400 765432'};
+  const {employee} = (await workplace.admin.post('/admin/employees', gus)).body;
+  renderApp(ana);
+
+  await ana.session.calls.place(employee.id);
+
+  expect(await screen.findByText('Not on Earshot yet')).toBeOnTheScreen();
+});
+
 it('calls again after a decline', async () => {
   const {ana, ben} = await anaRingingBen();
   renderApp(ana);

@@ -36,13 +36,17 @@ export function EndedCallScreen({
       peerId={peerId}
       controls={
         <>
-          <CallButton label="Message" icon="chatbubble" onPress={openChat} />
-          <CallButton
-            label="Call again"
-            icon="call"
-            look="pickUp"
-            onPress={() => attempt(calls.place(peerId))}
-          />
+          {outcome !== 'unavailable' && (
+            <>
+              <CallButton label="Message" icon="chatbubble" onPress={openChat} />
+              <CallButton
+                label="Call again"
+                icon="call"
+                look="pickUp"
+                onPress={() => attempt(calls.place(peerId))}
+              />
+            </>
+          )}
           <CallButton label="Close" icon="close" onPress={calls.minimise} />
         </>
       }>
