@@ -10,6 +10,7 @@ import {Text} from '../components/text/Text';
 import {selectUnreadTotal} from '../redux/chatsSlice';
 import {useAppSelector} from '../redux/hooks';
 import {useColors} from '../theme/useColors';
+import {selectMissedTotal} from '../walkieTalkie/selectors';
 
 const TABS = [
   {name: 'Chats', label: 'Chats', icon: 'chatbubbles'},
@@ -20,7 +21,10 @@ const TABS = [
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNode {
   const colors = useColors();
-  const unreadTotal = useAppSelector(selectUnreadTotal);
+  const badges: Record<string, {count: number; word: string}> = {
+    Chats: {count: useAppSelector(selectUnreadTotal), word: 'unread'},
+    WalkieTalkie: {count: useAppSelector(selectMissedTotal), word: 'missed'},
+  };
   const activeName = state.routes[state.index]?.name;
   return (
     <View style={{backgroundColor: colors.ground, paddingBottom: insets.bottom}}>
@@ -29,13 +33,13 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
         {TABS.map(({name, label, icon}) => {
           const isActive = name === activeName;
           const color = isActive ? 'accent' : 'slate';
-          const unread = name === 'Chats' ? unreadTotal : 0;
+          const badge = badges[name];
           return (
             <Tappable
               key={name}
               role="tab"
               aria-label={label}
-              aria-valuetext={unread > 0 ? `${unread} unread` : undefined}
+              aria-valuetext={badge?.count ? `${badge.count} ${badge.word}` : undefined}
               aria-selected={isActive}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}>
@@ -49,7 +53,9 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactNod
                 compact>
                 {label}
               </Text>
-              <UnreadBadge count={unread} style={[styles.unread, {borderColor: colors.ground}]} />
+              {badge && (
+                <UnreadBadge {...badge} style={[styles.unread, {borderColor: colors.ground}]} />
+              )}
             </Tappable>
           );
         })}

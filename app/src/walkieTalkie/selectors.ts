@@ -3,9 +3,10 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {Transmission, TransmissionRef} from '@earshot/protocol';
 
 import {selectMe} from '../redux/accountSlice';
-import {selectChannel, selectHistory} from '../redux/channelsSlice';
+import {selectChannel, selectChannelsById, selectHistory} from '../redux/channelsSlice';
 import {selectIsInFront} from '../redux/connectionSlice';
 import {selectEmployeeName} from '../redux/directorySlice';
+import {selectIsListening} from '../redux/listeningSlice';
 import type {RootState} from '../redux/slices';
 import {type Playing, selectOpenChannel, selectQueuedIds} from '../redux/talkSlice';
 
@@ -51,6 +52,13 @@ export const selectMissed = createSelector(
   (missed = [], queuedIds): TransmissionRef[] =>
     missed.filter(each => !queuedIds.includes(each.transmissionId)),
 );
+
+/** What this person meant to hear or was told in person, and missed. */
+export function selectMissedTotal(state: RootState): number {
+  return Object.values(selectChannelsById(state))
+    .filter(({id, kind}) => kind === 'one_to_one' || selectIsListening(state, id))
+    .flatMap(({id}) => selectMissed(state, id)).length;
+}
 
 export function selectOwnLast(state: RootState, channelId: string): Transmission | undefined {
   return selectHistory(state, channelId)?.transmissions.find(

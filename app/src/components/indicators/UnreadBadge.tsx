@@ -9,11 +9,13 @@ const MAX_SHOWN_COUNT = 99;
 
 interface UnreadBadgeProps {
   count: number;
+  /** What a screen reader says after the count. */
+  word?: string;
   isMuted?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function UnreadBadge({count, isMuted, style}: UnreadBadgeProps): ReactNode {
+export function UnreadBadge({count, word = 'unread', isMuted, style}: UnreadBadgeProps): ReactNode {
   const backgroundColor = useColors()[isMuted ? 'slateFill' : 'accentFill'];
   if (count === 0) {
     return null;
@@ -21,7 +23,7 @@ export function UnreadBadge({count, isMuted, style}: UnreadBadgeProps): ReactNod
   return (
     <View
       role="img"
-      aria-label={`${count} unread`}
+      aria-label={`${count} ${word}`}
       style={[styles.badge, {backgroundColor}, style]}>
       <Text aria-hidden variant="badge" color="onFill" compact centered>
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
