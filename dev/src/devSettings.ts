@@ -14,6 +14,7 @@ export function devSettings(
     ...places,
     masterKey: createHash('sha256').update('Earshot development key').digest(),
     trustedProxies: [],
+    appLinks: {},
     privateSourceAddresses: [new URL(places.publicUrl).hostname],
     smsPolicy: {
       allowedCountries: null,

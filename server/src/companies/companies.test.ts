@@ -5,7 +5,9 @@ import {unusedPhoneNumber} from '../../testing/company';
 import {HttpClient} from '../../testing/httpClient';
 import {serverForThisFile} from '../../testing/serverForThisFile';
 
-const server = await serverForThisFile();
+const ANDROID_APP_URL = 'https://apps.example.com/earshot.apk';
+
+const server = await serverForThisFile({settings: {appLinks: {android: ANDROID_APP_URL}}});
 const anyone = new HttpClient(server.url);
 
 async function filledSignUpForm() {
@@ -95,6 +97,13 @@ describe('the invitation’s page', () => {
 
     expect(body).toContain('<strong>FJORD234</strong>');
     expect(body).toContain('<a href="earshot://join/FJORD234">Open in Earshot</a>');
+  });
+
+  it('offers the builds of the app that the operator has published', async () => {
+    const {body} = await anyone.get('/join/fjord234');
+
+    expect(body).toContain(`href="${ANDROID_APP_URL}">Get it for Android</a>`);
+    expect(body).not.toContain('iPhone');
   });
 
   it('repeats nothing of a link that holds no company ID', async () => {

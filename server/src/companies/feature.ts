@@ -30,7 +30,7 @@ export function companiesFeature(services: Services): Feature {
       open.post('/companies/code', readJson, requestCode);
       open.post('/companies', readJson, startCompany);
       open.get('/join/:code', (req, res) => {
-        const {status, html} = joinPage(req.params.code);
+        const {status, html} = joinPage(req.params.code, services.settings.appLinks);
         res.status(status).send(html);
       });
       admin.get('/overview', async (_req, res) => {

@@ -1,5 +1,7 @@
 import {companyCodeField} from '@earshot/protocol';
 
+import type {AppLinks} from '../settings/settings';
+
 const STYLE = `
   :root { color-scheme: light dark; --ground: #f6edff; --card: #fff; --ink: #17181b; --slate: #586885; --accent: #c2207b }
   @media (prefers-color-scheme: dark) {
@@ -16,6 +18,7 @@ const STYLE = `
     -webkit-user-select: all; user-select: all }
   a { display: block; padding: 15px; border-radius: 16px; background: var(--ink); color: var(--card);
     font-weight: 600; text-decoration: none }
+  a.install { margin-top: 10px; background: var(--card); color: var(--ink) }
   a:active { opacity: .8 }
 `;
 
@@ -25,17 +28,29 @@ function page(title: string, content: string): string {
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <meta name="robots" content="noindex">
+  <link rel="icon" href="data:,">
   <title>${title} · Earshot</title>
   <style>${STYLE}</style>
   <main><header>Earshot</header><h1>${title}</h1>${content}</main>
 </html>`;
 }
 
+function installLink(phone: string, url?: string): string {
+  return url ? `<a class="install" href="${new URL(url).href}">Get it for ${phone}</a>` : '';
+}
+
+function howToInstall({ios, android}: AppLinks): string {
+  const links = installLink('iPhone', ios) + installLink('Android', android);
+  return links
+    ? `<p>No Earshot on this phone yet? Install it, then come back here.</p>${links}`
+    : '<p>No Earshot on this phone yet? Your administrator can tell you where to get it.</p>';
+}
+
 /**
  * Where an invitation's link leads. It looks nothing up, so it tells a stranger nothing, and all
  * that it repeats is an ID of letters and digits, so nothing needs escaping.
  */
-export function joinPage(codeInLink: string): {status: number; html: string} {
+export function joinPage(codeInLink: string, appLinks: AppLinks): {status: number; html: string} {
   const code = companyCodeField.safeParse(codeInLink).data;
   if (!code) {
     const advice = '<p>Open Earshot and type the company ID from your invitation.</p>';
@@ -45,6 +60,6 @@ export function joinPage(codeInLink: string): {status: number; html: string} {
     <p class="card">Your company ID <strong>${code}</strong></p>
     <a href="earshot://join/${code}">Open in Earshot</a>
     <p>Then sign in with the mobile number that your company invited.</p>
-    <p>No Earshot on this phone yet? Your administrator can tell you where to get it.</p>`;
+    ${howToInstall(appLinks)}`;
   return {status: 200, html: page('Join your team', invitation)};
 }

@@ -54,6 +54,8 @@ const variables = z.object({
   S3_SECRET_ACCESS_KEY: z.string().default(''),
   REDIS_URL: urlField(/^rediss?$/, 'redis://:password@host:6379').optional(),
 
+  IOS_APP_URL: urlField(/^https$/, 'https://apps.example.com/earshot').optional(),
+  ANDROID_APP_URL: urlField(/^https$/, 'https://apps.example.com/earshot.apk').optional(),
   PUSH_RELAY_URL: urlField(/^https?$/, 'https://push.example.com/earshot').optional(),
   PRIVATE_SOURCE_ADDRESSES: addressListField.default([]),
   METRICS_HOST: z.string().default('127.0.0.1'),

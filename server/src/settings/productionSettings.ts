@@ -8,6 +8,7 @@ export function productionSettings(env: Environment, dashboardDir: string): Sett
     masterKey: env.MASTER_KEY,
     trustedProxies: env.TRUSTED_PROXIES ?? [],
     dashboardDir,
+    appLinks: {ios: env.IOS_APP_URL, android: env.ANDROID_APP_URL},
     privateSourceAddresses: env.PRIVATE_SOURCE_ADDRESSES,
     smsPolicy: {
       allowedCountries: env.SMS_COUNTRIES,

@@ -10,10 +10,17 @@ export interface Settings {
   trustedProxies: string[];
   /** The folder of the built dashboard. */
   dashboardDir: string;
+  appLinks: AppLinks;
   /** Private addresses or subnets that document sources may be on. */
   privateSourceAddresses: string[];
   smsPolicy: SmsPolicy;
   rates: Rates;
+}
+
+/** Where an invited employee gets the phone app that was built for this server. */
+export interface AppLinks {
+  ios?: string;
+  android?: string;
 }
 
 export interface Rates {
