@@ -22,3 +22,9 @@ Sign in with company ID ${DEMO_COMPANY_CODE}, one of these numbers and the code 
 ${logins.join('\n')}
 `);
 }
+
+export function announceToPhone(metroUrl: string): void {
+  console.log(`On the phone, open the development build and enter ${metroUrl}
+Until you stop Earshot, anyone on this network can use these logins.
+`);
+}

@@ -1,5 +1,9 @@
+import pWaitFor from 'p-wait-for';
+
 import {spawnExpo} from './expoCli';
 import {type Reach, THIS_MACHINE} from './reach';
+
+const POLL_MS = 200;
 
 interface MetroOptions {
   workspace: 'app' | 'dev/preview';
@@ -8,8 +12,17 @@ interface MetroOptions {
   serverUrl: string;
 }
 
-/** Starts Metro and answers with its address. It and this process end together. */
-export function startMetro({workspace, port, reach, serverUrl}: MetroOptions): string {
+function isServing(port: number): Promise<boolean> {
+  return fetch(`http://localhost:${port}/status`).then(Boolean, () => false);
+}
+
+/** Answers with Metro's address once that can be opened. It and this process end together. */
+export async function startMetro({
+  workspace,
+  port,
+  reach,
+  serverUrl,
+}: MetroOptions): Promise<string> {
   const metro = spawnExpo({
     workspace,
     args: ['start', '--port', String(port), '--host', reach === THIS_MACHINE ? 'localhost' : 'lan'],
@@ -18,5 +31,6 @@ export function startMetro({workspace, port, reach, serverUrl}: MetroOptions): s
   });
   metro.on('exit', code => process.exit(code));
   process.on('exit', () => metro.kill());
+  await pWaitFor(() => isServing(port), {interval: POLL_MS});
   return `http://${reach === THIS_MACHINE ? 'localhost' : reach.hostname}:${port}`;
 }

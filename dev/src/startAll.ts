@@ -1,6 +1,6 @@
 import {exitWith} from '@earshot/server/src/setupProblem';
 
-import {announce} from './announce';
+import {announce, announceToPhone} from './announce';
 import {checkPortIsFree} from './checkPortIsFree';
 import {startDevServer} from './devServer';
 import {liveDashboard} from './liveDashboard';
@@ -15,17 +15,20 @@ async function startAll(): Promise<void> {
   await checkPortIsFree(METRO_PORT, 'METRO_PORT');
   await checkPortIsFree(PREVIEW_PORT, 'PREVIEW_PORT');
   const serverUrl = await startDevServer(reach, liveDashboard);
+  console.log('The server is up. Starting Metro…');
+  const [previewUrl, metroUrl] = await Promise.all([
+    startMetro({workspace: 'dev/preview', port: PREVIEW_PORT, reach: THIS_MACHINE, serverUrl}),
+    startMetro({workspace: 'app', port: METRO_PORT, reach, serverUrl}),
+  ]);
   announce({
-    'Phone preview': startMetro({
-      workspace: 'dev/preview',
-      port: PREVIEW_PORT,
-      reach: THIS_MACHINE,
-      serverUrl,
-    }),
+    'Phone preview': `${previewUrl} (blank until Metro has built it, the first time)`,
     Dashboard: `${serverUrl}/dashboard/`,
     Server: serverUrl,
-    Metro: startMetro({workspace: 'app', port: METRO_PORT, reach, serverUrl}),
+    Metro: metroUrl,
   });
+  if (reach !== THIS_MACHINE) {
+    announceToPhone(metroUrl);
+  }
 }
 
 await startAll().catch(exitWith);
