@@ -1,4 +1,3 @@
-import type {Page} from 'playwright-core';
 import {it} from 'vitest';
 
 import {QUAY, startSharing} from '@earshot/server/src/locations/testing/sharers';

@@ -15,31 +15,30 @@ async function atSettings(fullName: string) {
   const {company, admin} = await companyOf(server, 0);
   const {id, phoneE164} = await addEmployee(server, company, {fullName});
   const phone = await signInOnPhone(browser, server, {companyCode: company.code, phoneE164});
-  const press = (name: string) => phone.getByRole('button', {name, exact: true}).click();
-  await press('Settings');
-  return {admin, employeeId: id, phone, press};
+  await press(phone, 'Settings');
+  return {admin, employeeId: id, phone};
 }
 
 it('Settings and its sheets', async () => {
-  const {phone, press} = await atSettings('Ana Costa');
+  const {phone} = await atSettings('Ana Costa');
   await capture(phone, 'settings/page');
 
-  await press('Sign out');
+  await press(phone, 'Sign out');
   await capture(phone, 'settings/sign-out');
-  await press('Cancel');
+  await press(phone, 'Cancel');
 
-  await press('Request data deletion');
+  await press(phone, 'Request data deletion');
   await capture(phone, 'settings/deletion');
-  await press('Send request');
+  await press(phone, 'Send request');
   await phone.getByText('Data deletion requested').waitFor();
   await capture(phone, 'settings/deletion-requested');
 });
 
 it('signed-in devices', async () => {
-  const {employeeId, phone, press} = await atSettings('Ana Costa');
+  const {employeeId, phone} = await atSettings('Ana Costa');
   await startSession(server.services, {employeeId, deviceName: 'Galaxy XCover7'});
   await phone.context().setOffline(true);
-  await press('Signed-in devices');
+  await press(phone, 'Signed-in devices');
   await phone.getByText('No connection').waitFor();
   await capture(phone, 'settings/devices-offline');
 
@@ -49,13 +48,11 @@ it('signed-in devices', async () => {
 });
 
 it('a new number, for someone with a long right-to-left name', async () => {
-  const {admin, employeeId, phone, press} = await atSettings(
-    'عبد الرحمن بن محمد بن عبد العزيز الهاشمي',
-  );
+  const {admin, employeeId, phone} = await atSettings('عبد الرحمن بن محمد بن عبد العزيز الهاشمي');
   await admin.patch(`/admin/employees/${employeeId}`, {phone: unusedPhoneNumber()});
   await phone.getByText('Is this your new number?').waitFor();
   await capture(phone, 'settings/new-number');
 
-  await press('Not now');
+  await press(phone, 'Not now');
   await capture(phone, 'settings/new-number-waiting');
 });
