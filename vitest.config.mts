@@ -1,7 +1,11 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 const INTEROP = '{server,dev,e2e}/**/*.interop.test.ts';
 const DASHBOARD = 'e2e/dashboard/*.test.ts';
+
+/** More would use up the 100 connections of a stock PostgreSQL. */
+const MAX_WORKERS = Math.min(availableParallelism(), 4);
 
 // The phone app's tests run under Jest (see app/jest.config.mjs), which React Native needs.
 export default defineConfig({
@@ -13,6 +17,9 @@ export default defineConfig({
           include: ['{protocol,server,dashboard,dev,bench}/**/*.test.ts'],
           exclude: ['**/node_modules/**', INTEROP],
           globalSetup: 'server/testing/globalSetup.ts',
+          // Each file has its own server and database, so a worker may keep its modules.
+          isolate: false,
+          maxWorkers: MAX_WORKERS,
           testTimeout: 30_000,
           hookTimeout: 60_000,
         },
@@ -22,7 +29,6 @@ export default defineConfig({
           name: 'dashboard',
           include: [DASHBOARD],
           globalSetup: 'e2e/support/dashboardSetup.ts',
-          // Each file has its own server, database and browser, so a worker may keep its modules.
           isolate: false,
           maxWorkers: 2,
           sequence: {groupOrder: 1},
