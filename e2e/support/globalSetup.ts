@@ -4,6 +4,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import http from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {text} from 'node:stream/consumers';
 import type {TestProject} from 'vitest/node';
 
 import {spawnExpo} from '@earshot/dev/src/expoCli';
@@ -22,11 +23,11 @@ async function buildPreview(outDir: string): Promise<void> {
     workspace: 'dev/preview',
     args: ['export', '--platform', 'web', '--no-minify', '--output-dir', outDir],
     env: {NODE_ENV: 'production'},
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
-  const [exitCode] = await once(expo, 'exit');
+  const [[exitCode], complaints] = await Promise.all([once(expo, 'exit'), text(expo.stderr!)]);
   if (exitCode !== 0) {
-    throw new Error('The preview did not build');
+    throw new Error(`The preview did not build:\n${complaints}`);
   }
 }
 
