@@ -6,7 +6,7 @@ const PLENTY = 1_000_000_000;
 /** The dashboard shows this one. It is enough to invite and sign in 40,000 people. */
 const TEXTS_PER_COMPANY_PER_DAY = 100_000;
 
-/** The dev server sends no SMS and is used under load, so its limits are high. */
+/** Limits are high here: texts cost nothing, and load tests must not be throttled. */
 export function devSettings(
   places: Pick<Settings, 'databaseUrl' | 'publicUrl' | 'dashboardDir'>,
 ): Settings {

@@ -31,7 +31,7 @@ export const callClientEvents = {
 };
 
 export interface CallUpdate {
-  /** Two people who call each other at once are connected under the id of the first invite. */
+  /** When two invites cross, both sides get the id of the earlier one. */
   callId: string;
   state: CallState | 'busy';
   /** These three come with `connected`. Both sides send their frames on the one stream. */
