@@ -123,6 +123,21 @@ describe('listening', () => {
     await settle();
     expect(selectMissed(ana.state, channelId)).toHaveLength(1);
   });
+
+  it('does not go back to a transmission that a cellular call has silenced', async () => {
+    const {ana, ben, settle} = await anaOnChannel();
+    const floor = await ben.takeFloor();
+    await sendNumbered(ben, floor, FIRST.slice(0, 5));
+    await settle();
+    ana.services.audio.session.raise('interrupted');
+    await settle();
+    ana.services.audio.session.raise('interruptionEnded');
+
+    await sendNumbered(ben, floor, FIRST.slice(5));
+
+    await settle();
+    expect(selectPlaying(ana.state)).toBeNull();
+  });
 });
 
 describe('on several channels', () => {

@@ -12,6 +12,8 @@ interface Stream {
   floor: HeldFloor;
   clip: Clip | null;
   wasCutShort: boolean;
+  /** The rest is left for Missed, or each frame would try for the audio again during the call. */
+  wasSilenced: boolean;
 }
 
 /** Turns the frames of granted streams into clips for the queue. Any other frame is ignored. */
@@ -27,7 +29,12 @@ export function startReceiver(core: SessionCore, queue: PlayQueue, report: Repor
     streamsByChannel.delete(floor.channelId);
     stream?.clip?.end();
     if (floor.speakerId !== null && floor.speakerId !== employeeId) {
-      streamsByChannel.set(floor.channelId, {floor, clip: null, wasCutShort: false});
+      streamsByChannel.set(floor.channelId, {
+        floor,
+        clip: null,
+        wasCutShort: false,
+        wasSilenced: false,
+      });
     }
   }
 
@@ -41,6 +48,7 @@ export function startReceiver(core: SessionCore, queue: PlayQueue, report: Repor
     stream.clip = clip;
     const wasPlayed = await queue.play(clip);
     stream.clip = null;
+    stream.wasSilenced = queue.isSilencedByCall;
     if (wasPlayed && clip.hasItsStart && !stream.wasCutShort) {
       report(clip.about);
     }
@@ -50,7 +58,7 @@ export function startReceiver(core: SessionCore, queue: PlayQueue, report: Repor
     const stream = [...streamsByChannel.values()].find(
       each => each.floor.streamId === frame.streamId,
     );
-    if (stream && !stream.clip && canPlay(stream.floor)) {
+    if (stream && !stream.clip && !stream.wasSilenced && canPlay(stream.floor)) {
       core.inBackground(play(stream));
     }
     stream?.clip?.push(frame);

@@ -1,4 +1,4 @@
-import {AppState, DeviceEventEmitter} from 'react-native';
+import {AppState, DeviceEventEmitter, Platform} from 'react-native';
 import {AudioManager} from 'react-native-audio-api';
 import InCallManager from 'react-native-incall-manager';
 
@@ -35,6 +35,8 @@ jest.mock('react-native-incall-manager', () => ({
   start: () => mockCalls.push('start call'),
   startRingtone: () => mockCalls.push('start ringtone'),
   stopRingtone: () => mockCalls.push('stop ringtone'),
+  requestAudioFocus: jest.fn(),
+  abandonAudioFocus: async () => mockCalls.push('abandon focus'),
   getIsWiredHeadsetPluggedIn: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
 }));
@@ -42,7 +44,12 @@ jest.mock('react-native-incall-manager', () => ({
 const listener = {onSamples: jest.fn(), onError: jest.fn()};
 const settle = () => new Promise(resolve => setImmediate(resolve));
 
+function answerFocusWith(answer: 'GRANTED' | 'FAILED') {
+  jest.mocked(InCallManager.requestAudioFocus).mockResolvedValue(`AUDIOFOCUS_REQUEST_${answer}`);
+}
+
 beforeEach(() => {
+  answerFocusWith('GRANTED');
   DeviceEventEmitter.removeAllListeners('onAudioFocusChange');
   mockCalls = [];
   mockStartRecorder.mockImplementation(async () => {
@@ -133,6 +140,65 @@ it('reports a refused session as an interruption', async () => {
   await settle();
 
   expect(events).toEqual(['interrupted']);
+});
+
+describe('on Android', () => {
+  let platform: jest.ReplaceProperty<typeof Platform.OS>;
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']});
+  });
+
+  afterEach(() => {
+    platform.restore();
+    jest.useRealTimers();
+  });
+
+  async function playDuringCellularCall() {
+    answerFocusWith('FAILED');
+    const {session} = createAudioDevice();
+    const events: string[] = [];
+    session.subscribe(event => events.push(event));
+    const release = session.claim('playback');
+    await settle();
+    return {events, release};
+  }
+
+  it('playing during a cellular call is interrupted at once', async () => {
+    const {events} = await playDuringCellularCall();
+
+    expect(events).toEqual(['interrupted']);
+  });
+
+  it('the audio comes back within two seconds of a cellular call’s end', async () => {
+    const {events} = await playDuringCellularCall();
+
+    answerFocusWith('GRANTED');
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(events).toEqual(['interrupted', 'interruptionEnded']);
+  });
+
+  it('a refused focus is not asked for again once nothing needs it', async () => {
+    const {release} = await playDuringCellularCall();
+    jest.mocked(InCallManager.requestAudioFocus).mockClear();
+
+    release();
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(InCallManager.requestAudioFocus).not.toHaveBeenCalled();
+  });
+
+  it('playback gives up its focus before a call takes its own', async () => {
+    const {session} = createAudioDevice();
+    session.claim('playback');
+
+    session.claim('call');
+    await settle();
+
+    expect(mockCalls).toEqual(['set options', 'abandon focus', 'start call', 'set options']);
+  });
 });
 
 describe('a call that has lost the audio', () => {

@@ -4,10 +4,16 @@ import {Platform} from 'react-native';
 import {type AudioContext, AudioManager} from 'react-native-audio-api';
 import InCallManager from 'react-native-incall-manager';
 
+import {SECOND_MS} from '@earshot/protocol';
+
 import {createSessionClaims} from '../../voice/sessionClaims';
+import {clock} from '../clock';
+import type {Cancel} from '../types';
 import {SESSION_SETUPS} from './sessionSetups';
 import type {AudioSession, SessionEvent, SessionUse} from './types';
 import {watchSystem} from './watchSystem';
+
+const FOCUS_RETRY_MS = 2 * SECOND_MS;
 
 // The typings leave out null, the default route. `false` forces the earpiece, even over a headset.
 const callRouting: {setForceSpeakerphoneOn(on: boolean | null): void} = InCallManager;
@@ -23,12 +29,22 @@ export function createSession(context: AudioContext): NativeSession {
   let use: SessionUse | null = null;
   let isInterrupted = false;
   let isOnLoudspeaker = false;
+  let cancelRetry: Cancel | undefined;
 
   function change(step: () => Promise<void> | void): void {
     changes.runExclusive(step).catch(error => console.error('The audio session failed', error));
   }
 
   async function resume(): Promise<void> {
+    cancelRetry?.();
+    if (
+      needsFocus(use) &&
+      (await InCallManager.requestAudioFocus()) !== 'AUDIOFOCUS_REQUEST_GRANTED'
+    ) {
+      // Android refuses during a cellular call, and does not tell those it refused of the end.
+      cancelRetry = clock.after(FOCUS_RETRY_MS, () => change(takeAudioBack));
+      return interrupt();
+    }
     try {
       await activate(context, use);
     } catch (error) {
@@ -65,7 +81,7 @@ export function createSession(context: AudioContext): NativeSession {
   /** An interruption costs the audio focus on Android, and a call's loudspeaker on iOS. */
   async function takeAudioBack(): Promise<void> {
     if (isInterrupted) {
-      takeFocus(use);
+      prepare(use);
       await resume();
       routeCall();
     }
@@ -102,20 +118,29 @@ export function createSession(context: AudioContext): NativeSession {
   };
 }
 
+function needsFocus(use: SessionUse | null): boolean {
+  return (
+    Platform.OS === 'android' && use !== null && SESSION_SETUPS[use].needsAndroidFocus === true
+  );
+}
+
 /** Safe to repeat: InCallManager, once started, only asks for the focus again. */
-function takeFocus(use: SessionUse | null): void {
-  const {androidFocus = false, inCallManager} = use ? SESSION_SETUPS[use] : {};
-  // On Android, observing interruptions is what asks for the audio focus.
-  AudioManager.observeAudioInterruptions(Platform.OS === 'android' ? androidFocus : true);
+function prepare(use: SessionUse | null): void {
+  const {inCallManager} = use ? SESSION_SETUPS[use] : {};
+  // On Android this would ask for the audio focus, and keep a refusal to itself.
+  AudioManager.observeAudioInterruptions(Platform.OS === 'ios');
   inCallManager?.start();
 }
 
 async function handOver(previous: SessionUse | null, next: SessionUse | null): Promise<void> {
   const leaving = previous ? SESSION_SETUPS[previous] : {};
 
-  // In this order, or Android could report our own request as an interruption of the call.
+  // First, since it would also give up the focus of a call or a ringtone that had started.
+  if (needsFocus(previous) && !needsFocus(next)) {
+    await InCallManager.abandonAudioFocus();
+  }
   leaving.inCallManager?.stop();
-  takeFocus(next);
+  prepare(next);
   // On iOS those calls rewrite the session from a queue of their own. An answer shows that they have.
   await InCallManager.getIsWiredHeadsetPluggedIn();
 

@@ -1,4 +1,4 @@
-import type {AudioFocusType, SessionOptions} from 'react-native-audio-api';
+import type {SessionOptions} from 'react-native-audio-api';
 import InCallManager from 'react-native-incall-manager';
 
 import {RING_TIMEOUT_MS, SECOND_MS} from '@earshot/protocol';
@@ -8,8 +8,8 @@ import type {SessionUse} from './types';
 interface SessionSetup {
   /** Absent where the ringtone has the session to itself. */
   options?: SessionOptions;
-  /** Absent where InCallManager holds the focus, or where other apps keep it. */
-  androidFocus?: AudioFocusType;
+  /** Absent where starting InCallManager takes the focus, or where other apps keep it. */
+  needsAndroidFocus?: boolean;
   inCallManager?: {start(): void; stop(): void};
 }
 
@@ -43,11 +43,11 @@ export const SESSION_SETUPS: Record<SessionUse, SessionSetup> = {
       iosOptions: ['defaultToSpeaker', 'allowBluetoothHFP'],
       iosAllowHaptics: true,
     },
-    androidFocus: 'gainTransient',
+    needsAndroidFocus: true,
   },
   playback: {
     options: {iosCategory: 'playback', iosMode: 'default', iosOptions: ['duckOthers']},
-    androidFocus: 'gainTransientMayDuck',
+    needsAndroidFocus: true,
   },
   listening: {
     options: {iosCategory: 'playback', iosMode: 'default', iosOptions: ['mixWithOthers']},

@@ -38,7 +38,7 @@ export type SessionUse =
   | 'ringing'
   /** Microphone and loudspeaker: walkie-talkie, or recording a voice note. */
   | 'talk'
-  /** Something is playing, so other apps are turned down. */
+  /** Something is playing, so other apps are turned down on iOS and paused on Android. */
   | 'playback'
   /** Waiting for a transmission. Keeps an iPhone awake and leaves other apps' sound alone. */
   | 'listening';

@@ -8,9 +8,10 @@ interface SystemListener {
 }
 
 export function watchSystem(listener: SystemListener): void {
-  // Android lends a call's focus to a cellular call, and does say when it is back.
+  // Android lends our focus to a cellular call, and does say when it is back.
   let isFocusOnLoan = false;
 
+  // iOS only.
   AudioManager.addSystemEventListener('interruption', ({type}) =>
     type === 'began' ? listener.onAudioLost() : listener.onAudioAvailable(),
   );
@@ -28,7 +29,7 @@ export function watchSystem(listener: SystemListener): void {
     }
   });
 
-  // Android only, from InCallManager during a call.
+  // Android only, from InCallManager.
   DeviceEventEmitter.addListener('NoisyAudio', listener.onHeadsetUnplugged);
   DeviceEventEmitter.addListener('onAudioFocusChange', ({eventText}: {eventText: string}) => {
     isFocusOnLoan = eventText === 'AUDIOFOCUS_LOSS_TRANSIENT';
