@@ -1,11 +1,18 @@
 import {type ReactNode, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import MapView, {Marker, type Region as NativeRegion} from 'react-native-maps';
+import MapView, {
+  Marker,
+  type MapMarker as NativeMarker,
+  type Region as NativeRegion,
+} from 'react-native-maps';
 
-import type {MapProps, Region} from './types';
+import {clock} from '../clock';
+import type {MapMarker, MapProps, Region} from './types';
 
 /** Apple Maps centres a marker by itself, and Google Maps needs telling. */
 const CENTRE = {x: 0.5, y: 0.5};
+/** Time for a photo to load from the disk and fade in. */
+const REDRAW_AFTER_MS = 600;
 
 function toNative({lat, lng, latSpan, lngSpan}: Region): NativeRegion {
   return {latitude: lat, longitude: lng, latitudeDelta: latSpan, longitudeDelta: lngSpan};
@@ -17,9 +24,29 @@ function fromNative({latitude, longitude, latitudeDelta, longitudeDelta}: Native
   return {lat: latitude, lng: longitude, latSpan: latitudeDelta, lngSpan};
 }
 
+function DrawnMarker({lat, lng, label, view, onPress}: MapMarker): ReactNode {
+  const marker = useRef<NativeMarker>(null);
+
+  // Android shows a picture of the view, and takes no new one when only a colour or a photo changes.
+  useEffect(() => clock.after(REDRAW_AFTER_MS, () => marker.current?.redraw()), [view]);
+
+  return (
+    <Marker
+      ref={marker}
+      accessibilityLabel={label}
+      accessibilityRole="button"
+      anchor={CENTRE}
+      coordinate={{latitude: lat, longitude: lng}}
+      onPress={onPress}>
+      {/* Android sizes a marker by its first native child, so that must not be flattened. */}
+      <View collapsable={false}>{view}</View>
+    </Marker>
+  );
+}
+
 export function NativeMap({target, markers, bottomInset = 0, onMoved}: MapProps): ReactNode {
   const map = useRef<MapView>(null);
-  // Until then, Android drops a move and crashes on padding.
+  // Until then, Android has no map to move or to pad.
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -40,17 +67,8 @@ export function NativeMap({target, markers, bottomInset = 0, onMoved}: MapProps)
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={region => onMoved?.(fromNative(region))}
       style={StyleSheet.absoluteFill}>
-      {markers.map(({id, lat, lng, label, view, onPress}) => (
-        <Marker
-          key={id}
-          accessibilityLabel={label}
-          accessibilityRole="button"
-          anchor={CENTRE}
-          coordinate={{latitude: lat, longitude: lng}}
-          onPress={onPress}>
-          {/* Android sizes a marker by its first native child, so that must not be flattened. */}
-          <View collapsable={false}>{view}</View>
-        </Marker>
+      {markers.map(marker => (
+        <DrawnMarker key={marker.id} {...marker} />
       ))}
     </MapView>
   );
