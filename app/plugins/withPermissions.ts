@@ -63,7 +63,6 @@ const withPermissions: ConfigPlugin = config =>
       'react-native-permissions',
       {
         iosPermissions: [
-          'Calendars',
           'Camera',
           'Contacts',
           'LocationAlways',

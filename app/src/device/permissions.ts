@@ -1,3 +1,4 @@
+import {getCalendarPermissions, requestCalendarPermissions} from 'expo-calendar';
 import {Platform} from 'react-native';
 import {
   PERMISSIONS,
@@ -14,7 +15,7 @@ import type {PermissionKind, Permissions} from './types';
 
 /** The first of each list decides. The rest are asked for along with it. */
 type SystemPermissions = Record<
-  Exclude<PermissionKind, 'notifications'>,
+  Exclude<PermissionKind, 'notifications' | 'calendar'>,
   [Permission, ...Permission[]]
 >;
 
@@ -25,7 +26,6 @@ const ON_IOS: SystemPermissions = {
   camera: [IOS.CAMERA],
   location: [IOS.LOCATION_WHEN_IN_USE],
   backgroundLocation: [IOS.LOCATION_ALWAYS],
-  calendar: [IOS.CALENDARS],
   contacts: [IOS.CONTACTS],
 };
 
@@ -35,7 +35,6 @@ const ON_ANDROID: SystemPermissions = {
   camera: [ANDROID.CAMERA],
   location: [ANDROID.ACCESS_COARSE_LOCATION, ANDROID.ACCESS_FINE_LOCATION],
   backgroundLocation: [ANDROID.ACCESS_BACKGROUND_LOCATION],
-  calendar: [ANDROID.WRITE_CALENDAR, ANDROID.READ_CALENDAR],
   contacts: [ANDROID.WRITE_CONTACTS, ANDROID.READ_CONTACTS],
 };
 
@@ -50,11 +49,18 @@ export const permissions: Permissions = {
     if (kind === 'notifications') {
       return isGranted((await checkNotifications()).status);
     }
+    if (kind === 'calendar') {
+      return (await getCalendarPermissions()).granted;
+    }
     return isGranted(await check(ON_THIS_PHONE[kind][0]));
   },
   async request(kind) {
     if (kind === 'notifications') {
       return isGranted((await requestNotifications(['alert', 'badge', 'sound'])).status);
+    }
+    // On iOS, access granted to another library's event store may not show until a restart.
+    if (kind === 'calendar') {
+      return (await requestCalendarPermissions()).granted;
     }
     const statuses = await requestMultiple(ON_THIS_PHONE[kind]);
     return isGranted(statuses[ON_THIS_PHONE[kind][0]]);
