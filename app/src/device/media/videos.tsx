@@ -1,7 +1,7 @@
 import {useEventListener} from 'expo';
 import {type VideoPlayer, VideoView, createVideoPlayer, useVideoPlayer} from 'expo-video';
 import {type ReactNode, useEffect} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {SECOND_MS} from '@earshot/protocol';
 
@@ -51,7 +51,8 @@ function Player({uri, mustPause, onError}: VideoPlayerProps): ReactNode {
 export const videos: Videos = {
   durationMsOf: uri => withLoaded(uri, async player => player.duration * SECOND_MS),
   posterOf: (uri, size) =>
-    withLoaded(uri, async player => {
+    // Android opens the URI as a path to read a frame, and would miss a name with a space in it.
+    withLoaded(Platform.OS === 'android' ? decodeURI(uri) : uri, async player => {
       const [frame] = await player.generateThumbnailsAsync([0]);
       if (!frame) {
         throw new Error('The video has no picture');
