@@ -1,6 +1,7 @@
 import type {Page} from 'playwright-core';
 import {expect, it} from 'vitest';
 
+import {MINUTE_MS} from '@earshot/protocol';
 import {chatOf} from '@earshot/server/testing/chats';
 
 import {bubble, hold, openChat, sendText, tap} from './support/chats';
@@ -18,6 +19,8 @@ async function openLongChat({isRead}: {isRead: boolean}) {
   if (isRead) {
     await ana.read(...messages);
   }
+  // Messages that are seconds old rise into place, and would be measured on their way.
+  server.clock.advance(MINUTE_MS);
   const phone = await openPhoneOf(browser, ana.person);
   await openChat(phone, 'Ben Okoro');
   await expect.poll(() => isInView(phone, isRead ? '159' : '0')).toBe(true);
