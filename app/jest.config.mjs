@@ -32,6 +32,8 @@ const everywhere = {
 export default {
   // More would use up the 100 connections of a stock PostgreSQL.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker holds on to some of each file that it has run, and a large one is slow to exit.
+  workerIdleMemoryLimit: '700MB',
   // With an empty cache, the first screen that is drawn waits for React Native to be compiled.
   testTimeout: 120_000,
   projects: [
