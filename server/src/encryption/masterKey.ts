@@ -24,7 +24,7 @@ export async function checkMasterKey(db: Db, masterKey: Buffer): Promise<void> {
 
 /** Wraps every company's key anew, all or none, and answers how many. Running it again is harmless. */
 export function rotateMasterKey(db: Db, oldKey: Buffer, newKey: Buffer): Promise<number> {
-  return db.sequelize.transaction(async transaction => {
+  return db.transaction(async transaction => {
     const companies = await db.Company.findAll({transaction, lock: true});
     const pending = companies.filter(company => !keyOf(company, newKey));
     for (const company of pending) {
